@@ -1,0 +1,14 @@
+// Entry point of a worker process; workerProcess.js is the other side of the channel.
+const { createDistanceCalculator } = require('./distances');
+
+const [archivePath] = process.argv.slice(2);
+const calculateDistances = createDistanceCalculator(archivePath);
+
+process.on('message', async (request) => {
+  try {
+    process.send({ distances: await calculateDistances(request) });
+  } catch (error) {
+    // Valhalla's messages can quote the request, so only the code leaves this process.
+    process.send({ errorCode: error.code ?? error.name });
+  }
+});

@@ -1,0 +1,74 @@
+import { foldText, foldTextExpandingUmlauts } from './textFolding';
+
+const FOLD_FUNCTIONS = [foldText, foldTextExpandingUmlauts];
+const WORD_SEPARATORS = /(?:[\s,\u2010-\u2015-]|\.(?=\s|$))+/;
+
+// Location records are immutable, so a record's search text is computed once.
+const searchTextsByLocation = new WeakMap();
+
+function getSearchText(location) {
+  let searchText = searchTextsByLocation.get(location);
+  if (searchText === undefined) {
+    const text = `${location.name} ${location.address}`;
+    searchText = [...new Set(FOLD_FUNCTIONS.map((fold) => fold(text)))].join(' ');
+    searchTextsByLocation.set(location, searchText);
+  }
+  return searchText;
+}
+
+/** Splits `query` into folded words. A query that holds only separators is matched literally. */
+function getQueryWords(query) {
+  const foldedQuery = foldText(query).trim();
+  const words = foldedQuery.split(WORD_SEPARATORS).filter(Boolean);
+  return words.length > 0 ? words : foldedQuery.split(/\s+/).filter(Boolean);
+}
+
+/** Computes the search texts in advance, so that the first keystroke is as fast as the others. */
+export function prepareFilter(locations) {
+  locations.forEach(getSearchText);
+}
+
+/** Returns the locations, in their order, whose name or address contains every word of `query`. */
+export function filterLocations(locations, query) {
+  return getQueryWords(query).reduce(
+    (matches, word) => matches.filter((location) => getSearchText(location).includes(word)),
+    locations,
+  );
+}
+
+/** Returns the indexes of the `characters` that belong to an occurrence of one of `words`. */
+function findMatchedIndexes(characters, words, fold) {
+  const foldedCharacters = characters.map(fold);
+  const foldedText = foldedCharacters.join('');
+  const sourceIndexes = foldedCharacters.flatMap((folded, index) => Array(folded.length).fill(index));
+  const matchedIndexes = [];
+  for (const word of words) {
+    for (let start = foldedText.indexOf(word); start >= 0; start = foldedText.indexOf(word, start + 1)) {
+      for (let index = sourceIndexes[start]; index <= sourceIndexes[start + word.length - 1]; index += 1) {
+        matchedIndexes.push(index);
+      }
+    }
+  }
+  return matchedIndexes;
+}
+
+/** Splits `text` into `{text, isMatch}` segments for highlighting the words of `query`. */
+export function splitByMatches(text, query) {
+  const words = getQueryWords(query);
+  if (words.length === 0) return [{ text, isMatch: false }];
+
+  const characters = text.match(/\P{M}\p{M}*|\p{M}+/gu) ?? [];
+  const matchedIndexes = new Set(
+    FOLD_FUNCTIONS.flatMap((fold) => findMatchedIndexes(characters, words, fold)),
+  );
+  const segments = [];
+  characters.forEach((character, index) => {
+    const isMatch = matchedIndexes.has(index);
+    if (segments.at(-1)?.isMatch === isMatch) {
+      segments.at(-1).text += character;
+    } else {
+      segments.push({ text: character, isMatch });
+    }
+  });
+  return segments;
+}

@@ -1,0 +1,101 @@
+import { subscribeWithSelector } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+import { getEntryOrigin, isEntryExpired } from '../domain/distances';
+import { startAddressBackfill } from './addressBackfill';
+import { createDatabase } from './database';
+import { addCacheEntries, readCacheEntries } from './distanceCache';
+import { createDistanceRefresh } from './distanceRefresh';
+import { createEntitlementActions } from './entitlementActions';
+import { createFeedbackActions } from './feedbackActions';
+import { createGroupActions } from './groupActions';
+import { createLocationActions } from './locationActions';
+import { createPositionTracking } from './positionTracking';
+import { createViewActions } from './viewActions';
+
+function buildInitialState() {
+  return {
+    loadStatus: 'loading', // or 'ready' or 'newerFormat'
+    loadProblem: null,
+
+    // Stored; null until loaded. `groups` and `locations` are Maps by id.
+    groups: null,
+    locations: null,
+    settings: null,
+    entitlement: null,
+
+    // Device
+    isForeground: true,
+    isOnline: true,
+    permission: null,
+    userPosition: null,
+    anchorPosition: null,
+    isMoving: false,
+
+    // Distances
+    routing: { cache: new Map(), failedIds: new Set(), checkedAt: Date.now() },
+    hold: null,
+    exportGroupId: null,
+
+    // View
+    selectedLocationId: null,
+    cameraRequest: null,
+    listPosition: 'closed',
+    toast: null,
+    upgradeRequest: null,
+  };
+}
+
+/** Builds the state and its actions. Call `actions.load()`, then `start()` once `loadStatus` is 'ready'. */
+export function createAppStore(services) {
+  const { storage, position, places, network, billing, device } = services;
+  const store = createStore(subscribeWithSelector(buildInitialState));
+  const database = createDatabase(store, storage);
+  const feedbackActions = createFeedbackActions(store);
+  const positionTracking = createPositionTracking(store, position);
+  const distanceRefresh = createDistanceRefresh(store, services);
+
+  async function restoreDistanceCache() {
+    const entries = await readCacheEntries(storage);
+    // The 200 m rule continues from where the stored distances were measured.
+    const anchorEntry = entries.find(
+      (entry) => !entry.originLocationId && !isEntryExpired(entry, Date.now()),
+    );
+    store.setState(({ routing }) => ({
+      routing: { ...routing, cache: addCacheEntries(routing.cache, entries) },
+      anchorPosition: anchorEntry ? getEntryOrigin(anchorEntry) : null,
+    }));
+  }
+
+  async function loadRecords() {
+    const isSupported = await database.load(device.getRegion());
+    store.setState({ loadStatus: isSupported ? 'ready' : 'newerFormat' });
+  }
+
+  /** Starts the background work and returns the function that stops it. */
+  function start() {
+    const stopFunctions = [
+      network.watchConnection((isOnline) => store.setState({ isOnline })),
+      positionTracking.start(),
+      distanceRefresh.start(),
+      startAddressBackfill(store, database, places),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  const actions = {
+    ...feedbackActions,
+    ...createViewActions(store, database, feedbackActions.runAction),
+    ...createLocationActions(store, database),
+    ...createGroupActions(database),
+    ...createEntitlementActions(store, database, billing, feedbackActions.runAction),
+    load: () => restoreDistanceCache().then(loadRecords),
+    reloadRecords: loadRecords,
+    setForeground: (isForeground) => store.setState({ isForeground }),
+    requestPermission: positionTracking.requestPermission,
+    enableLocation: positionTracking.enableLocation,
+    retryDistances: distanceRefresh.retry,
+  };
+
+  return { store, actions, start };
+}

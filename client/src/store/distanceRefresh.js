@@ -1,0 +1,165 @@
+import { createSelector } from 'reselect';
+import { shallow } from 'zustand/shallow';
+
+import { CACHE_LIFETIME_MS, getStraightDistance, isEntryFresh } from '../domain/distances';
+import { sortLocations } from '../domain/sorting';
+import { createRoutingPublisher } from './routingPublisher';
+import { selectActiveGroup, selectGroupLocations, selectLiveMeasurement } from './selectors';
+import { createTimer } from './timer';
+
+const BATCH_SIZE = 24;
+const MAX_REQUESTS_IN_FLIGHT = 2;
+const LOCATION_COUNT_WHILE_MOVING = 120;
+const FIRST_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 60_000;
+
+const selectMeasuredGroupId = (state) => state.exportGroupId ?? selectActiveGroup(state).id;
+const selectOrigin = (state) => selectLiveMeasurement(state, selectMeasuredGroupId(state)).origin;
+
+const selectNearestFirst = createSelector(
+  [(state) => selectGroupLocations(state, selectMeasuredGroupId(state)), selectOrigin],
+  (locations, origin) => {
+    if (origin === null) return [];
+    const destinations = locations.filter((location) => location.id !== origin.locationId);
+    const distancesById = new Map(
+      destinations.map((point) => [point.id, getStraightDistance(origin, point)]),
+    );
+    return sortLocations(destinations, 'distance', distancesById);
+  },
+);
+
+/** A change of any of these values replaces the running refresh. */
+function selectRefreshIdentity(state) {
+  return [selectMeasuredGroupId(state), selectOrigin(state), state.settings.distanceMode];
+}
+
+/** A change of any of these values requires a new plan. */
+function selectPlanInputs(state) {
+  return [
+    ...selectRefreshIdentity(state),
+    selectNearestFirst(state),
+    state.isOnline,
+    state.isForeground,
+    state.isMoving,
+  ];
+}
+
+function buildEntry(location, result, { origin, mode, plannedAt }) {
+  return {
+    locationId: location.id,
+    mode,
+    originLocationId: origin.locationId,
+    originLat: origin.latitude,
+    originLng: origin.longitude,
+    meters: result?.meters ?? null,
+    seconds: result?.seconds ?? null,
+    fetchedAt: new Date(plannedAt).toISOString(),
+  };
+}
+
+/** Keeps the road distances of the measured group fresh. The rules are in docs/distances.md. */
+export function createDistanceRefresh(store, { places, storage }) {
+  const publisher = createRoutingPublisher(store, storage);
+  const expiryTimer = createTimer(planRequests);
+  const backoffTimer = createTimer(planRequests);
+  const retryAfterTimer = createTimer(planRequests);
+  let refresh = null;
+  let inFlightCount = 0;
+  let failureCount = 0;
+
+  function planRequests() {
+    const identity = selectRefreshIdentity(store.getState());
+    if (!shallow(identity, refresh?.identity)) {
+      refresh = { identity, requestedIds: new Set() };
+      publisher.clearFailures();
+    }
+    publisher.publish();
+
+    const state = store.getState();
+    const { origin, mode, entriesById, now } = selectLiveMeasurement(state, selectMeasuredGroupId(state));
+    const isUserMoving = state.isMoving && origin?.locationId === null;
+    const candidates = selectNearestFirst(state).slice(
+      0,
+      isUserMoving ? LOCATION_COUNT_WHILE_MOVING : undefined,
+    );
+    const queue = [];
+    let oldestFetchTime = now;
+    for (const location of candidates) {
+      const entry = entriesById.get(location.id);
+      if (isEntryFresh(entry, origin, now)) {
+        oldestFetchTime = Math.min(oldestFetchTime, Date.parse(entry.fetchedAt));
+      } else if (!refresh.requestedIds.has(location.id)) {
+        queue.push(location);
+      }
+    }
+    Object.assign(refresh, { origin, mode, queue, plannedAt: now });
+    expiryTimer.start(oldestFetchTime + CACHE_LIFETIME_MS - now);
+    sendBatches();
+  }
+
+  function sendBatches() {
+    const { isOnline, isForeground } = store.getState();
+    if (!isOnline || !isForeground || backoffTimer.isRunning() || retryAfterTimer.isRunning()) return;
+    while (refresh?.queue.length > 0 && inFlightCount < MAX_REQUESTS_IN_FLIGHT) {
+      requestBatch(refresh.queue.splice(0, BATCH_SIZE), refresh);
+    }
+  }
+
+  async function requestBatch(batch, ownRefresh) {
+    const { origin, mode, requestedIds } = ownRefresh;
+    const points = batch.map(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
+    batch.forEach(({ id }) => requestedIds.add(id));
+    inFlightCount += 1;
+    const { results, error } = await places
+      .getDistances(origin.latitude, origin.longitude, mode, points)
+      .then(
+        (results) => ({ results }),
+        (error) => ({ error }),
+      );
+    inFlightCount -= 1;
+    batch.forEach(({ id }) => requestedIds.delete(id));
+    if (refresh === null) return;
+
+    if (error?.retryAfterMs) retryAfterTimer.start(error.retryAfterMs);
+    if (ownRefresh === refresh && results) {
+      failureCount = 0;
+      publisher.addEntries(batch.map((location, index) => buildEntry(location, results[index], ownRefresh)));
+    } else if (ownRefresh === refresh) {
+      startBackoff();
+      publisher.addFailures(batch.map(({ id }) => id));
+    }
+    sendBatches();
+    if (inFlightCount === 0) publisher.publish();
+  }
+
+  function startBackoff() {
+    if (backoffTimer.isRunning()) return;
+    backoffTimer.start(Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** failureCount));
+    failureCount += 1;
+  }
+
+  /** Skips the backoff. A wait that the server asked for with Retry-After still holds. */
+  function retry() {
+    backoffTimer.stop();
+    planRequests();
+  }
+
+  function start() {
+    const unsubscribePlan = store.subscribe(selectPlanInputs, planRequests, {
+      equalityFn: shallow,
+      fireImmediately: true,
+    });
+    const unsubscribeReconnect = store.subscribe(
+      (state) => state.isOnline,
+      (isOnline) => isOnline && retry(),
+    );
+    return () => {
+      unsubscribePlan();
+      unsubscribeReconnect();
+      [expiryTimer, backoffTimer, retryAfterTimer, publisher].forEach((part) => part.stop());
+      refresh = null;
+    };
+  }
+
+  return { start, retry };
+}

@@ -1,0 +1,46 @@
+import { LimitError } from '../domain/limits';
+import { StorageWriteError } from './database';
+
+export function createFeedbackActions(store) {
+  let toastCount = 0;
+
+  /** @param {{label: string, onPress: Function}} [action] */
+  function showToast(message, action) {
+    toastCount += 1;
+    store.setState({ toast: { id: toastCount, message, action } });
+  }
+
+  /** @param {{quota?: string, onUnlocked?: Function}} request */
+  function openUpgrade(request = {}) {
+    store.setState({ upgradeRequest: request });
+  }
+
+  /**
+   * Runs `task`, which calls store actions and then does whatever follows their success. A free limit opens the
+   * upgrade sheet and a failed write shows a toast; a purchase or Retry then calls `retry`.
+   * Resolves whether `task` completed.
+   */
+  async function runAction(task, retry = () => runAction(task)) {
+    try {
+      await task();
+      return true;
+    } catch (error) {
+      if (error instanceof LimitError) {
+        openUpgrade({ quota: error.quota, onUnlocked: retry });
+      } else if (error instanceof StorageWriteError) {
+        showToast('Couldn’t save. Your phone’s storage may be full.', { label: 'Retry', onPress: retry });
+      } else {
+        throw error;
+      }
+      return false;
+    }
+  }
+
+  return {
+    showToast,
+    hideToast: () => store.setState({ toast: null }),
+    openUpgrade,
+    closeUpgrade: () => store.setState({ upgradeRequest: null }),
+    runAction,
+  };
+}

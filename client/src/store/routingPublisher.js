@@ -1,0 +1,51 @@
+import { addCacheEntries, writeCache } from './distanceCache';
+import { createTimer } from './timer';
+
+const PUBLISH_INTERVAL_MS = 500;
+const WRITE_DELAY_MS = 2000;
+
+/**
+ * Moves routing results into `state.routing` and storage. Each publication re-sorts the list and redraws the
+ * markers, so the results of a long refresh are collected and published at intervals.
+ */
+export function createRoutingPublisher(store, storage) {
+  const publishTimer = createTimer(publish);
+  const writeTimer = createTimer(() => {
+    const { routing, locations } = store.getState();
+    writeCache(storage, routing.cache, locations);
+  });
+  const failedIds = new Set();
+  let pendingEntries = [];
+
+  function publish() {
+    publishTimer.stop();
+    const { routing, locations } = store.getState();
+    const cache = addCacheEntries(routing.cache, pendingEntries);
+    if (pendingEntries.length > 0) writeTimer.start(WRITE_DELAY_MS);
+    pendingEntries = [];
+    const existingFailedIds = new Set([...failedIds].filter((id) => locations.has(id)));
+    store.setState({ routing: { cache, failedIds: existingFailedIds, checkedAt: Date.now() } });
+  }
+
+  function schedulePublish() {
+    if (!publishTimer.isRunning()) publishTimer.start(PUBLISH_INTERVAL_MS);
+  }
+
+  return {
+    publish,
+    addEntries(entries) {
+      pendingEntries.push(...entries);
+      entries.forEach(({ locationId }) => failedIds.delete(locationId));
+      schedulePublish();
+    },
+    addFailures(locationIds) {
+      locationIds.forEach((id) => failedIds.add(id));
+      schedulePublish();
+    },
+    clearFailures: () => failedIds.clear(),
+    stop() {
+      publishTimer.stop();
+      writeTimer.stop();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { selectActiveGroup, selectMeasurement } from './selectors';
+
+/** Actions on what is shown. They report their own failures and never reject. */
+export function createViewActions(store, database, runAction) {
+  function updateSettings(values) {
+    return runAction(() =>
+      database.commitOptimistically(({ settings }) => ({ settings: { ...settings, ...values } })),
+    );
+  }
+
+  async function showGroup(groupId) {
+    await updateSettings({ activeGroupId: groupId });
+    store.setState({ selectedLocationId: null, cameraRequest: { kind: 'group' } });
+  }
+
+  /** Selects a location and zooms to it. A full-height list is lowered to uncover it. */
+  function focusLocation(locationId) {
+    store.setState(({ listPosition }) => ({
+      selectedLocationId: locationId,
+      cameraRequest: { kind: 'location', locationId },
+      listPosition: listPosition === 'full' ? 'half' : listPosition,
+    }));
+  }
+
+  /** Selects a location that was just saved, in its group, and moves the map only if it is out of view. */
+  async function revealLocation(locationId) {
+    const location = store.getState().locations.get(locationId);
+    if (!location) return;
+    if (location.groupId !== selectActiveGroup(store.getState()).id) {
+      await updateSettings({ activeGroupId: location.groupId });
+    }
+    store.setState({ selectedLocationId: locationId, cameraRequest: { kind: 'reveal', locationId } });
+  }
+
+  /** Freezes the group's distances, and therefore its order, until `releaseDistances`. */
+  function holdDistances(groupId) {
+    store.setState((state) => ({ hold: { groupId, measurement: selectMeasurement(state, groupId) } }));
+  }
+
+  return {
+    updateSettings,
+    showGroup,
+    focusLocation,
+    revealLocation,
+    holdDistances,
+    releaseDistances: () => store.setState({ hold: null }),
+    selectLocation: (selectedLocationId) => store.setState({ selectedLocationId }),
+    /** @param {'closed' | 'half' | 'full'} listPosition */
+    setListPosition: (listPosition) => store.setState({ listPosition }),
+    /** Road distances are refreshed for this group instead of the active one; null ends that. */
+    setExportGroup: (exportGroupId) => store.setState({ exportGroupId }),
+    dismissLoadProblem: () => store.setState({ loadProblem: null }),
+  };
+}

@@ -1,0 +1,73 @@
+const { iso1A2Code } = require('@rapideditor/country-coder');
+const { toCategoryWord } = require('../search/categories');
+const { listLexemes, listPlaceScopes } = require('../search/lexemes');
+const { listSpellings, splitWords } = require('../search/words');
+const { formatAddress } = require('./formatAddress');
+const { getCategoryName, matchCategories } = require('./matchCategories');
+
+const NAME_KEY = /^((alt|short|official|loc|int)_name|name:[a-z]{2,3}(-\w+)?|brand|iata)$/;
+const AREA_KEYS = ['addr:postcode', 'addr:suburb', 'addr:city', 'addr:state'];
+/** A name of initials, such as "H&M", is also indexed as one word. */
+const INITIALS = /^\p{L}{1,2}( \p{L}){1,4}$/u;
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+function listNameSpellings(name, tags) {
+  const otherNames = Object.keys(tags)
+    .filter((key) => NAME_KEY.test(key))
+    .flatMap((key) => tags[key].split(';'));
+  const spellings = listSpellings([name, ...otherNames].filter(Boolean));
+  const initials = spellings.filter((words) => INITIALS.test(words.join(' ')));
+  return [...spellings, ...initials.map((words) => [words.join('')])];
+}
+
+/** The nearest street stands in for a missing one, but never together with a house number. */
+function getAddressParts({ kind, tags, has_address: hasAddress, nearest_street: nearestStreet, city }) {
+  return {
+    houseNumber: hasAddress ? tags['addr:housenumber'] : undefined,
+    road: kind === 'street' ? tags.name : (tags['addr:street'] ?? tags['addr:place'] ?? nearestStreet),
+    postcode: tags['addr:postcode'],
+    city: tags['addr:city'] ?? (kind === 'area' && city === tags.name ? undefined : city),
+    state: tags['addr:state'],
+  };
+}
+
+/** Turns a row of `located_features` into a row of `places`. */
+function buildPlaceRow(feature) {
+  const { id, source_ref, kind, tags, lat, lng, prominence, area_names: areaNames } = feature;
+  const countryCode = iso1A2Code([lng, lat]) ?? undefined;
+  const categoryIds = matchCategories(tags);
+  const parts = getAddressParts(feature);
+  const ownName = tags.name ?? (categoryIds.length > 0 ? (tags.brand ?? tags.operator) : undefined);
+  const name =
+    ownName ??
+    (categoryIds.length > 0
+      ? getCategoryName(categoryIds)
+      : formatAddress({ houseNumber: parts.houseNumber, road: parts.road }, countryCode));
+
+  const words = {
+    names: listNameSpellings(ownName, tags),
+    categories: categoryIds.map(toCategoryWord),
+    houseNumber: splitWords(parts.houseNumber ?? ''),
+    streets: kind === 'street' || !parts.road ? [] : listSpellings([parts.road]),
+    areas: [
+      ...new Set(listSpellings([...AREA_KEYS.map((key) => tags[key]), ...areaNames].filter(Boolean)).flat()),
+    ],
+  };
+
+  return {
+    id,
+    source_ref,
+    name,
+    name_key: splitWords(name).join(' '),
+    address: formatAddress(parts, countryCode) || (countryCode ? countryNames.of(countryCode) : ''),
+    lat,
+    lng,
+    prominence,
+    words: JSON.stringify(words),
+    lexemes: listLexemes(words).join(' '),
+    scopes: `{${listPlaceScopes({ lat, lng }, prominence > 1).join(',')}}`,
+  };
+}
+
+module.exports = { buildPlaceRow };

@@ -1,0 +1,106 @@
+const { matchCategories } = require('./matchCategories');
+
+/**
+ * By `place` tag. `prominence` divides a place's distance in the ranking. Within `radiusMeters`, a place takes
+ * the name of the nearest settlement of each `tier`; `cityRank` orders the tiers for use as its city.
+ */
+const SETTLEMENTS = {
+  city: { prominence: 500, tier: 'city', radiusMeters: 12_000, cityRank: 2 },
+  town: { prominence: 50, tier: 'town', radiusMeters: 5000, cityRank: 2 },
+  village: { prominence: 10, tier: 'town', radiusMeters: 2500, cityRank: 2 },
+  hamlet: { prominence: 2, tier: 'district', radiusMeters: 700 },
+  suburb: { prominence: 5, tier: 'district', radiusMeters: 2000 },
+  neighbourhood: { prominence: 2, tier: 'district', radiusMeters: 800 },
+};
+/** By `admin_level`; level 8 is the municipality in most countries. */
+const BOUNDARY_CITY_RANKS = { 8: 1, 7: 3, 6: 4 };
+const COUNTRY_ADMIN_LEVEL = '2';
+
+/** Categories that people look for even where the place has no name. */
+const UNNAMED_CATEGORY_ID =
+  /^(shop\/(?!vacant|yes)|healthcare\/|leisure\/(playground|park|dog_park|fitness_centre|sports_centre)$|tourism\/(hotel|viewpoint|camp_site|picnic_site)$|amenity\/(atm|bank|bar|bicycle_rental|cafe|car_rental|car_wash|charging_station|clinic|dentist|doctors|drinking_water|fast_food|fuel|hospital|ice_cream|kindergarten|library|parcel_locker|parking|pharmacy|place_of_worship|police|post_box|post_office|pub|recycling|restaurant|school|taxi|toilets|veterinary)$)/;
+/** Named objects that are no destination: tracks, cables, and the individual signs of a route. */
+const IGNORED_LINE_KEYS = ['railway', 'power', 'boundary', 'route', 'barrier'];
+const UNBUILT_HIGHWAYS = [
+  'proposed',
+  'construction',
+  'platform',
+  'bus_stop',
+  'services',
+  'rest_area',
+  'elevator',
+];
+
+function hasAddress(tags) {
+  return Boolean(tags['addr:housenumber'] && (tags['addr:street'] ?? tags['addr:place']));
+}
+
+function isClosed({ coordinates }) {
+  return coordinates[0].every((value, index) => value === coordinates.at(-1)[index]);
+}
+
+/** osmium exports a closed way both as a line and as a polygon; one of the two is kept. */
+function getKind(tags, geometry) {
+  const isStreet = tags.highway && !UNBUILT_HIGHWAYS.includes(tags.highway) && geometry.type !== 'Point';
+  if (isStreet) {
+    const isLine = geometry.type === 'LineString';
+    return tags.name && (isLine || tags.area === 'yes' || tags['@type'] === 'relation') ? 'street' : null;
+  }
+  if (geometry.type === 'LineString') {
+    const isIgnored = isClosed(geometry) || IGNORED_LINE_KEYS.some((key) => key in tags);
+    return tags.name && !isIgnored ? 'line' : null;
+  }
+  if (tags.name && (tags.place in SETTLEMENTS || tags.boundary === 'administrative')) {
+    return 'area';
+  }
+  const isPublic = !['private', 'no'].includes(tags.access);
+  const isPlace = tags.name || hasAddress(tags) || (isPublic && hasUnnamedCategory(tags));
+  return isPlace ? 'place' : null;
+}
+
+function hasUnnamedCategory(tags) {
+  return matchCategories(tags).some((id) => UNNAMED_CATEGORY_ID.test(id));
+}
+
+function describeArea(tags) {
+  if (tags.boundary !== 'administrative') {
+    return SETTLEMENTS[tags.place];
+  }
+  const level = tags.admin_level;
+  return level === COUNTRY_ADMIN_LEVEL
+    ? {}
+    : { tier: `level ${level}`, cityRank: BOUNDARY_CITY_RANKS[level] };
+}
+
+function getProminence(tags) {
+  if (tags.place in SETTLEMENTS) {
+    return SETTLEMENTS[tags.place].prominence;
+  }
+  if (tags.iata || ['country', 'state'].includes(tags.place)) {
+    return SETTLEMENTS.town.prominence;
+  }
+  return tags.boundary === 'administrative' || tags.railway === 'station' ? 2 : 1;
+}
+
+/** A row of the `features` table, or null for a GeoJSON feature that is not searchable. */
+function classifyFeature({ properties, geometry }) {
+  const { '@id': id, ...tags } = properties;
+  const kind = getKind(tags, geometry);
+  if (!kind) {
+    return null;
+  }
+  const area = kind === 'area' ? describeArea(tags) : {};
+  return {
+    source_ref: `${tags['@type']}/${id}`,
+    kind,
+    has_address: kind === 'place' && hasAddress(tags),
+    prominence: kind === 'street' || kind === 'line' ? 1 : getProminence(tags),
+    tier: area.tier,
+    radius_meters: area.radiusMeters,
+    city_rank: area.cityRank,
+    tags: JSON.stringify(tags),
+    shape: JSON.stringify(geometry),
+  };
+}
+
+module.exports = { classifyFeature };

@@ -1,0 +1,142 @@
+const { listEquivalentWords } = require('./abbreviations');
+const { findCategories } = require('./categoryPhrases');
+const { listSingleEdits } = require('./typos');
+const { isNumber } = require('./words');
+
+/**
+ * One way to read a term. A place matches it when it has all of `words`.
+ *
+ * @typedef {object} Alternative
+ * @property {string[]} words
+ * @property {boolean} isPrefix The last of `words` may be unfinished.
+ * @property {number} cost Added to the ranking cost of a place that matches.
+ * @property {number} [placeCount] An upper bound on the places that match.
+ */
+
+const COSTS = { exact: 0, equivalent: 0.02, spacing: 0.1, prefix: 0.3, related: 0.45, typo: 0.55 };
+const MAX_PHRASE_LENGTH = 4;
+const MAX_CORRECTED_TERM_COUNT = 6;
+/** Shorter words are within one edit of the start of too many others. */
+const MIN_TYPO_PREFIX_LENGTH = 5;
+
+const VOCABULARY_STATEMENT = {
+  name: 'look-up-vocabulary',
+  text: 'SELECT prefix, word_count, prefix_count FROM map_data.vocabulary WHERE prefix = ANY ($1)',
+};
+
+function createAlternative(words, isPrefix, match) {
+  return { words, isPrefix, cost: COSTS[match] };
+}
+
+function listLiteralAlternatives({ word, isPrefix }) {
+  return [
+    createAlternative([word], isPrefix, 'exact'),
+    ...listEquivalentWords(word).map((equivalent) => createAlternative([equivalent], false, 'equivalent')),
+  ];
+}
+
+/** The term joined with the one before or after it: "Haupt Straße". */
+function listJoinedAlternatives(terms, index) {
+  return [terms.slice(Math.max(index - 1, 0), index + 1), terms.slice(index, index + 2)]
+    .filter((pair) => pair.length === 2 && !pair.some(({ word }) => isNumber(word)))
+    .flatMap(([first, second]) => listLiteralAlternatives({ ...second, word: first.word + second.word }))
+    .map((alternative) => ({ ...alternative, cost: COSTS.spacing }));
+}
+
+/** The term split in two ("FiveBelow") or with one letter changed. */
+function listCorrectedAlternatives({ word, isPrefix }) {
+  const splits = Array.from({ length: word.length - 1 }, (_, index) => [
+    word.slice(0, index + 1),
+    word.slice(index + 1),
+  ]);
+  return [
+    ...splits.flatMap(([head, tail]) => [
+      ...listLiteralAlternatives({ word: tail, isPrefix: isPrefix && tail.length > 2 }).map((alternative) =>
+        createAlternative([head, ...alternative.words], alternative.isPrefix, 'spacing'),
+      ),
+    ]),
+    ...listSingleEdits(word).map((edit) =>
+      createAlternative([edit], isPrefix && edit.length >= MIN_TYPO_PREFIX_LENGTH, 'typo'),
+    ),
+  ];
+}
+
+/** For each term, the categories of the longest phrase that it is part of. */
+function listCategoryAlternatives(terms, misspeltTerms) {
+  const alternativesByIndex = terms.map(() => null);
+  for (let length = Math.min(MAX_PHRASE_LENGTH, terms.length); length > 0; length -= 1) {
+    for (let start = 0; start + length <= terms.length; start += 1) {
+      const phrase = terms.slice(start, start + length);
+      const meaning =
+        !alternativesByIndex.slice(start, start + length).some(Boolean) &&
+        findCategories(
+          phrase.map(({ word }) => word),
+          {
+            allowPrefix: phrase.at(-1).isPrefix,
+            allowTypo: phrase.some((term) => misspeltTerms.includes(term)),
+          },
+        );
+      if (meaning) {
+        const alternatives = meaning.categoryWords.map((word) =>
+          createAlternative([word], false, meaning.match),
+        );
+        // The terms of a phrase share its cost.
+        const sharedAlternatives = alternatives.map((item) => ({ ...item, cost: item.cost / length }));
+        alternativesByIndex.fill(sharedAlternatives, start, start + length);
+      }
+    }
+  }
+  return alternativesByIndex.map((alternatives) => alternatives ?? []);
+}
+
+/** Returns `terms` with those of `alternativesByIndex` that occur in the imported region. */
+async function attachKnownAlternatives(database, terms, alternativesByIndex) {
+  const lookupWords = new Set(alternativesByIndex.flat().flatMap(({ words }) => words));
+  const rows = await database.queryRows(VOCABULARY_STATEMENT, [[...lookupWords]]);
+  const rowsByPrefix = new Map(rows.map((row) => [row.prefix, row]));
+
+  function countPlaces({ words, isPrefix }) {
+    const counts = words.map((word, index) => {
+      const row = rowsByPrefix.get(word);
+      return (isPrefix && index === words.length - 1 ? row?.prefix_count : row?.word_count) ?? 0;
+    });
+    return Math.min(...counts);
+  }
+
+  return terms.map((term, index) => ({
+    ...term,
+    alternatives: alternativesByIndex[index]
+      .filter((alternative) => countPlaces(alternative) > 0)
+      .map((alternative) => ({ ...alternative, placeCount: countPlaces(alternative) })),
+  }));
+}
+
+/** Reads each term as typed, as an abbreviation, joined with a neighbour and as a category. */
+function resolveTerms(database, terms) {
+  const categoryAlternatives = listCategoryAlternatives(terms, []);
+  const alternativesByIndex = terms.map((term, index) => [
+    ...listLiteralAlternatives(term),
+    ...listJoinedAlternatives(terms, index),
+    ...categoryAlternatives[index],
+  ]);
+  return attachKnownAlternatives(database, terms, alternativesByIndex);
+}
+
+/** Adds corrections to the resolved terms that match nothing, or to every word if each matches something. */
+function correctTerms(database, terms) {
+  const wordTerms = terms.filter(({ role }) => role !== 'number');
+  const unknownTerms = wordTerms.filter(({ alternatives }) => alternatives.length === 0);
+  const misspeltTerms = (unknownTerms.length > 0 ? unknownTerms : wordTerms).slice(
+    0,
+    MAX_CORRECTED_TERM_COUNT,
+  );
+  const categoryAlternatives = listCategoryAlternatives(terms, misspeltTerms);
+  const alternativesByIndex = terms.map((term, index) => [
+    ...term.alternatives,
+    ...(misspeltTerms.includes(term) ? listCorrectedAlternatives(term) : []),
+    ...categoryAlternatives[index],
+  ]);
+  return attachKnownAlternatives(database, terms, alternativesByIndex);
+}
+
+module.exports = { correctTerms, resolveTerms };

@@ -87,10 +87,10 @@ export function PreviewMap({
       >
         <Svg aria-hidden width={viewport.width} height={viewport.height} style={styles.drawing}>
           <Town camera={camera} viewport={viewport} palette={palette} />
-          {userPoint && <UserSymbol {...userPoint} />}
           {labels.map((label) => (
             <MarkerLabel key={label.id} label={label} palette={palette} />
           ))}
+          {userPoint && <UserSymbol {...userPoint} />}
           {markersBottomFirst.map((marker) => (
             <MarkerSymbol key={marker.id} marker={marker} />
           ))}

@@ -1,8 +1,9 @@
-import { projectToViewport } from '../../../client/src/domain/camera';
+import { getWorldSize, projectToViewport, projectToWorld } from '../../../client/src/domain/camera';
 import { getMarkerGeometry, truncateLabel } from '../../../client/src/services/map/markerGeometry';
 import { markerSizes } from '../../../client/src/theme/tokens';
 
-const MAX_DRAWN_MARKERS = 100;
+const MAX_DRAWN_MARKERS = 150;
+const THINNING_CELL_SIZE = 44;
 const AVERAGE_CHARACTER_WIDTH = 0.56 * markerSizes.labelFontSize;
 
 export function isInViewport({ x, y }, { width, height }) {
@@ -10,18 +11,31 @@ export function isInViewport({ x, y }, { width, height }) {
   return x >= -margin && x <= width + margin && y >= -margin && y <= height + margin;
 }
 
-/** Returns the markers in view, topmost first, each with its viewport position and geometry. */
+/** Keeps the first marker of each grid cell, so that the drawn markers span the same area as all of them. */
+function thinOutMarkers(markers, zoom) {
+  const cellsPerSide = getWorldSize(zoom) / THINNING_CELL_SIZE;
+  const markersByCell = new Map();
+  for (const marker of markers) {
+    const { x, y } = projectToWorld(marker);
+    const cell = `${Math.floor(x * cellsPerSide)},${Math.floor(y * cellsPerSide)}`;
+    if (!markersByCell.has(cell)) markersByCell.set(cell, marker);
+  }
+  return [...markersByCell.values()].slice(0, MAX_DRAWN_MARKERS);
+}
+
+/** Returns the markers to draw, topmost first, each with its viewport position and geometry. */
 export function layOutMarkers(markers, selectedMarkerId, camera, viewport) {
   const getRank = ({ id, number }) => (id === selectedMarkerId ? -1 : (number ?? 0));
-  return markers
+  const markersInView = markers
     .filter((marker) => isInViewport(projectToViewport(marker, camera, viewport), viewport))
-    .sort((first, second) => getRank(first) - getRank(second))
-    .slice(0, MAX_DRAWN_MARKERS)
-    .map((marker) => ({
-      ...marker,
-      ...projectToViewport(marker, camera, viewport),
-      ...getMarkerGeometry(marker, marker.id === selectedMarkerId),
-    }));
+    .sort((first, second) => getRank(first) - getRank(second));
+  const drawnMarkers =
+    markersInView.length > MAX_DRAWN_MARKERS ? thinOutMarkers(markersInView, camera.zoom) : markersInView;
+  return drawnMarkers.map((marker) => ({
+    ...marker,
+    ...projectToViewport(marker, camera, viewport),
+    ...getMarkerGeometry(marker, marker.id === selectedMarkerId),
+  }));
 }
 
 function doBoxesOverlap(first, second) {

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../client/src/App';
+import { isPhoneWindow, PhoneFrame } from './PhoneFrame';
+import { parsePreviewOptions } from './previewOptions';
+import { createPreviewServices } from './previewServices';
+
+function startApp() {
+  const services = createPreviewServices(parsePreviewOptions(window.location.search));
+  const { position, network, billing, mapsApps } = services;
+  globalThis.nearmarkPreview = { position, network, billing, mapsApps };
+  registerRootComponent(() => <App services={services} />);
+}
+
+if (isPhoneWindow()) {
+  startApp();
+} else {
+  registerRootComponent(PhoneFrame);
+}

@@ -52,6 +52,6 @@ export function createPreviewServices(options) {
     mapsApps: createFakeMapsApps({ apps: options.mapsApps === 'none' ? [] : undefined }),
     pdf: browserPdf,
     storage: createStorage(options),
-    device,
+    device: { ...device, getFontScale: () => options.fontScale ?? 1 },
   };
 }

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
+import { Dimensions } from 'react-native';
 
 import { device } from '../../src/services/device';
 
@@ -40,4 +41,10 @@ test('gives the region of the preferred locale', () => {
   getLocales.mockReturnValue([{ regionCode: 'DE' }, { regionCode: 'US' }]);
 
   expect(device.getRegion()).toBe('DE');
+});
+
+test("gives the system's text scale", () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1.5 } });
+
+  expect(device.getFontScale()).toBe(1.5);
 });

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
+import { PixelRatio } from 'react-native';
 
 const HAPTICS = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -21,5 +22,9 @@ export const device = {
 
   getRegion() {
     return getLocales()[0].regionCode;
+  },
+
+  getFontScale() {
+    return PixelRatio.getFontScale();
   },
 };

@@ -16,6 +16,7 @@ const optionsSchema = z
     permission: z.enum(['granted', 'askable', 'denied']),
     position: z.union([z.literal('none').transform(() => null), pointSchema], 'Expected none or LAT,LNG'),
     purchase: z.enum(['cancelled', 'failed', 'unavailable']),
+    fontScale: z.coerce.number().min(0.8).max(2),
     mapsApps: z.literal('none'),
     routing: z.literal('failed'),
     storage: z.literal('full'),

@@ -85,12 +85,12 @@ function getWorldBounds(points) {
 }
 
 /** Returns the closest camera that shows all `points` (at least one) inside `padding`. */
-export function getFittedCamera(points, viewport, padding) {
+export function getFittedCamera(points, viewport, padding, minZoom = 0) {
   const bounds = getWorldBounds(points);
   const availableWidth = Math.max(1, viewport.width - padding.left - padding.right);
   const availableHeight = Math.max(1, viewport.height - padding.top - padding.bottom);
   const worldSize = Math.min(availableWidth / bounds.width, availableHeight / bounds.height);
-  const zoom = Math.max(0, Math.min(STREET_ZOOM, Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0)));
+  const zoom = Math.max(minZoom, Math.min(STREET_ZOOM, Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0)));
   const center = unprojectFromWorld({ x: bounds.left + bounds.width / 2, y: bounds.top + bounds.height / 2 });
   return getCenteredCamera(center, zoom, padding);
 }

@@ -19,3 +19,8 @@ export function wrapLongitude(longitude) {
 export function hasSameCoordinates(first, second) {
   return first.latitude === second.latitude && first.longitude === second.longitude;
 }
+
+/** Rounds to six decimals (11 cm), which removes the floating-point noise of a map's reported centre. */
+export function roundPoint({ latitude, longitude }) {
+  return { latitude: Number(latitude.toFixed(6)), longitude: Number(wrapLongitude(longitude).toFixed(6)) };
+}

@@ -39,14 +39,14 @@ function buildInitialState() {
 
     // View
     selectedLocationId: null,
-    cameraRequest: null,
+    cameraRequest: null, // {locationId} zooms to that location, and {} frames the active group
     listPosition: 'closed',
     toast: null,
     upgradeRequest: null,
   };
 }
 
-/** Builds the state and its actions. Call `actions.load()`, then `start()` once `loadStatus` is 'ready'. */
+/** Builds the state and its actions. Nothing is read or requested before `start()`. */
 export function createAppStore(services) {
   const { storage, position, places, network, billing, device } = services;
   const store = createStore(subscribeWithSelector(buildInitialState));
@@ -72,14 +72,22 @@ export function createAppStore(services) {
     store.setState({ loadStatus: isSupported ? 'ready' : 'newerFormat' });
   }
 
-  /** Starts the background work and returns the function that stops it. */
+  /** Loads the stored data, then starts the background work. Returns the function that stops it. */
   function start() {
     const stopFunctions = [
       network.watchConnection((isOnline) => store.setState({ isOnline })),
-      positionTracking.start(),
-      distanceRefresh.start(),
-      startAddressBackfill(store, database, places),
+      store.subscribe(
+        (state) => state.loadStatus === 'ready',
+        (isReady) =>
+          isReady &&
+          stopFunctions.push(
+            positionTracking.start(),
+            distanceRefresh.start(),
+            startAddressBackfill(store, database, places),
+          ),
+      ),
     ];
+    restoreDistanceCache().then(loadRecords);
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -88,8 +96,7 @@ export function createAppStore(services) {
     ...createViewActions(store, database, feedbackActions.runAction),
     ...createLocationActions(store, database),
     ...createGroupActions(database),
-    ...createEntitlementActions(store, database, billing, feedbackActions.runAction),
-    load: () => restoreDistanceCache().then(loadRecords),
+    ...createEntitlementActions(store, database, billing, feedbackActions),
     reloadRecords: loadRecords,
     setForeground: (isForeground) => store.setState({ isForeground }),
     requestPermission: positionTracking.requestPermission,

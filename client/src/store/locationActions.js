@@ -88,14 +88,14 @@ export function createLocationActions(store, database) {
     );
   }
 
-  /** Resolves a function that restores the location whole. */
+  /** Resolves a function that restores the location whole, or null if it was already deleted. */
   async function deleteLocation(locationId) {
     let location;
     await database.commit((state) => {
       location = state.locations.get(locationId);
       return location && { removedLocationIds: [locationId] };
     });
-    if (!location) return async () => {};
+    if (!location) return null;
 
     const remainingCount = store.getState().locations.size;
     // A separate write, because deleting must succeed when storage is full.

@@ -1,4 +1,4 @@
-import { selectActiveGroup, selectMeasurement } from './selectors';
+import { selectMeasurement } from './selectors';
 
 /** Actions on what is shown. They report their own failures and never reject. */
 export function createViewActions(store, database, runAction) {
@@ -8,28 +8,19 @@ export function createViewActions(store, database, runAction) {
     );
   }
 
+  /** Makes the group active and frames its locations. */
   async function showGroup(groupId) {
     await updateSettings({ activeGroupId: groupId });
-    store.setState({ selectedLocationId: null, cameraRequest: { kind: 'group' } });
+    store.setState({ selectedLocationId: null, cameraRequest: {} });
   }
 
   /** Selects a location and zooms to it. A full-height list is lowered to uncover it. */
   function focusLocation(locationId) {
     store.setState(({ listPosition }) => ({
       selectedLocationId: locationId,
-      cameraRequest: { kind: 'location', locationId },
+      cameraRequest: { locationId },
       listPosition: listPosition === 'full' ? 'half' : listPosition,
     }));
-  }
-
-  /** Selects a location that was just saved, in its group, and moves the map only if it is out of view. */
-  async function revealLocation(locationId) {
-    const location = store.getState().locations.get(locationId);
-    if (!location) return;
-    if (location.groupId !== selectActiveGroup(store.getState()).id) {
-      await updateSettings({ activeGroupId: location.groupId });
-    }
-    store.setState({ selectedLocationId: locationId, cameraRequest: { kind: 'reveal', locationId } });
   }
 
   /** Freezes the group's distances, and therefore its order, until `releaseDistances`. */
@@ -41,7 +32,6 @@ export function createViewActions(store, database, runAction) {
     updateSettings,
     showGroup,
     focusLocation,
-    revealLocation,
     holdDistances,
     releaseDistances: () => store.setState({ hold: null }),
     selectLocation: (selectedLocationId) => store.setState({ selectedLocationId }),

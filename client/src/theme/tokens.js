@@ -8,7 +8,9 @@ export const colors = {
   highlight: '#F8E3A3',
   text: '#1B1417',
   textMuted: '#6B6166',
+  textOutdated: '#756B70',
   textDisabled: '#A89FA3',
+  textSelection: '#C98A9D',
   surface: '#FFFFFF',
   background: '#FAF7F8',
   field: '#F4F0F1',
@@ -41,7 +43,10 @@ export const typography = {
   secondary: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   control: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  notice: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
+  number: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 16, fontVariant: ['tabular-nums'] },
+  tab: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
 };
 
@@ -49,7 +54,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { small: 8, control: 12, card: 16, sheet: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 48, icon: 22, smallIcon: 16 };
+export const sizes = { touchTarget: 44, control: 48, tabBar: 58, icon: 22, smallIcon: 16 };
 
 export const shadows = {
   floating: '0 2px 10px rgba(27, 20, 23, 0.16)',

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { groupFormSchema } from '../domain/records';
+import { useActions, useServices } from '../store/AppContext';
+import { Dialog } from './Dialog';
+import { FormTextField } from './FormTextField';
+import { useExclusiveTask } from './useExclusiveTask';
+
+/** Asks for a group's name and calls the async `onSave(name)`. Stays open, with its text, if that fails. */
+export function GroupNameDialog({ title, confirmLabel, initialName = '', onSave, onClose }) {
+  const { runAction } = useActions();
+  const { device } = useServices();
+  const [runTask] = useExclusiveTask();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: initialName },
+    resolver: zodResolver(groupFormSchema),
+  });
+
+  async function saveName(name) {
+    await onSave(name);
+    device.triggerHaptic('success');
+    onClose();
+  }
+
+  function submitForm() {
+    return runTask(handleSubmit(({ name }) => runAction(() => saveName(name), submitForm)));
+  }
+
+  return (
+    <Dialog title={title} confirmLabel={confirmLabel} onConfirm={submitForm} onCancel={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Group name"
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </Dialog>
+  );
+}

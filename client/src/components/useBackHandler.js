@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onBack` and does nothing else. The latest handler wins. */
+export function useBackHandler(onBack, isEnabled = true) {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DISTANCE_MODE_OPTIONS, findOption } from '../../components/choices';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { NavigateSheet } from '../../components/NavigateSheet';
+import { Text } from '../../components/Text';
+import { useCopyCoordinates } from '../../components/useCopyCoordinates';
+import { getStraightDistance } from '../../domain/distances';
+import { formatCoordinates, formatMeasuredDistance, formatTravel } from '../../domain/formatting';
+import { useSelector } from '../../store/AppContext';
+import {
+  selectActiveGroup,
+  selectDistances,
+  selectDistanceStatus,
+  selectMeasurement,
+} from '../../store/selectors';
+import { layout } from '../../theme/layout';
+import { colors, radii, spacing } from '../../theme/tokens';
+
+/** Returns the distance that the map and the list show; a draft has only a straight line. */
+function useDistanceTexts(location) {
+  const groupId = useSelector((state) => selectActiveGroup(state).id);
+  const measurement = useSelector(selectMeasurement, groupId);
+  const knownDistance = useSelector(selectDistances, groupId).get(location.id);
+  const isLocating = useSelector(selectDistanceStatus, groupId) === 'locating';
+  const unit = useSelector((state) => state.settings.unit);
+  const { origin, mode } = measurement;
+
+  if (origin === null) {
+    const detail = isLocating ? 'Finding your location…' : 'Enable location to see distances';
+    return { icon: 'navigate-outline', detail };
+  }
+  if (origin.locationId === location.id)
+    return { title: 'Starting point', icon: 'flag', detail: 'Distances start here' };
+  const distance = knownDistance ?? getStraightDistance(origin, location);
+  return {
+    title: formatMeasuredDistance(distance, unit),
+    icon: findOption(DISTANCE_MODE_OPTIONS, mode).icon,
+    detail: formatTravel(distance, measurement),
+  };
+}
+
+/** The read-only facts above the form: distance, address and coordinates. */
+export function LocationSummary({ location }) {
+  const { title, icon, detail } = useDistanceTexts(location);
+  const copyCoordinates = useCopyCoordinates();
+  const [isNavigating, setIsNavigating] = useState(false);
+
+  return (
+    <View>
+      <View style={[layout.wrappingRow, styles.card]}>
+        <View style={styles.distance}>
+          {title && <Text variant="heading">{title}</Text>}
+          <View style={layout.tightRow}>
+            <Icon name={icon} size={15} color="textMuted" />
+            <Text variant="caption" color="textMuted" style={layout.shrink}>
+              {detail}
+            </Text>
+          </View>
+        </View>
+        <Button label="Navigate" icon="navigate" isCompact onPress={() => setIsNavigating(true)} />
+      </View>
+      <View style={[layout.row, styles.address]}>
+        <Icon name="location-outline" size={18} color="textMuted" />
+        <Text
+          variant="secondary"
+          color={location.address ? 'text' : 'textMuted'}
+          selectable
+          style={layout.fill}
+        >
+          {location.address || 'No address yet'}
+        </Text>
+      </View>
+      <View style={[layout.row, styles.coordinates]}>
+        <Icon name="compass-outline" size={18} color="textMuted" />
+        <Text variant="secondary" selectable style={layout.fill}>
+          {formatCoordinates(location)}
+        </Text>
+        <IconButton
+          label="Copy coordinates"
+          icon="copy-outline"
+          iconSize={18}
+          onPress={() => copyCoordinates(location)}
+        />
+      </View>
+      {isNavigating && <NavigateSheet location={location} onClose={() => setIsNavigating(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryTint,
+  },
+  distance: { flexGrow: 1, flexShrink: 1 },
+  address: { marginTop: 14, paddingLeft: 2 },
+  coordinates: { marginRight: -spacing.sm, marginBottom: -spacing.md, paddingLeft: 2 },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { GroupThumbnail } from '../../components/GroupThumbnail';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatCount, formatDay } from '../../domain/formatting';
+import { useActions, useSelector } from '../../store/AppContext';
+import { selectActiveGroup, selectGroupLocations } from '../../store/selectors';
+import { layout } from '../../theme/layout';
+import { colors, spacing } from '../../theme/tokens';
+import { GroupMenu } from './GroupMenu';
+
+export function GroupCard({ group }) {
+  const locations = useSelector(selectGroupLocations, group.id);
+  const isActive = useSelector((state) => selectActiveGroup(state).id === group.id);
+  const { showGroup, setListPosition } = useActions();
+  const navigation = useNavigation();
+  const detail = `${formatCount(locations.length, 'location')} · Modified ${formatDay(group.modifiedAt, new Date())}`;
+
+  function openGroup() {
+    setListPosition('closed');
+    showGroup(group.id);
+    navigation.navigate('Map');
+  }
+
+  return (
+    <View style={[layout.card, styles.card, isActive && styles.activeCard]}>
+      <Touchable
+        testID="group-card"
+        label={`${group.name}, ${detail}${isActive ? ', On map' : ''}`}
+        onPress={openGroup}
+        style={[layout.row, styles.content]}
+      >
+        <GroupThumbnail locations={locations} size={56} />
+        <View style={layout.fill}>
+          <View style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
+              {group.name}
+            </Text>
+            {isActive && <Badge label="On map" />}
+          </View>
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        </View>
+      </Touchable>
+      <GroupMenu group={group} locationCount={locations.length} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  activeCard: { borderColor: colors.primary },
+  content: { flex: 1, padding: spacing.md, paddingRight: 0 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});

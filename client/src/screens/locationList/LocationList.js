@@ -1,0 +1,134 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { Text } from '../../components/Text';
+import { insertDateHeaders } from '../../domain/dateSections';
+import { getRowContent } from '../../domain/rowContent';
+import { useSelector } from '../../store/AppContext';
+import {
+  selectComparison,
+  selectDistances,
+  selectMeasurement,
+  selectNumbersById,
+} from '../../store/selectors';
+import { layout } from '../../theme/layout';
+import { colors, durations, spacing } from '../../theme/tokens';
+import { buildItemLayoutGetter, useItemHeights } from './listLayout';
+import { LocationRow } from './LocationRow';
+import { ReorderableList } from './ReorderableList';
+import { useDistanceHold } from './useDistanceHold';
+import { useScrollToSelection } from './useScrollToSelection';
+
+const ROW_TRANSITION = LinearTransition.duration(durations.short);
+const getItemKey = (item) => item.id;
+
+/** Returns the callback that a row calls as it opens, which closes the row that was open before. */
+function useSingleOpenRow() {
+  const openRowRef = useRef(null);
+  return useCallback((row) => {
+    if (openRowRef.current !== row) openRowRef.current?.current?.close();
+    openRowRef.current = row;
+  }, []);
+}
+
+/** The virtualised rows. `locations` are sorted by `sortMode` and filtered by `query`. */
+export function LocationList({ groupId, sortMode, locations, query, onCommand }) {
+  const distancesById = useSelector(selectDistances, groupId);
+  const comparison = useSelector(selectComparison, groupId);
+  const numbersById = useSelector(selectNumbersById, groupId);
+  const originName = useSelector((state) => selectMeasurement(state, groupId).origin?.name);
+  const unit = useSelector((state) => state.settings.unit);
+  const selectedId = useSelector((state) => state.selectedLocationId);
+  const { rowHeight, sectionHeight } = useItemHeights();
+  const distanceHold = useDistanceHold(groupId);
+  const handleRowOpen = useSingleOpenRow();
+
+  const items = useMemo(
+    () => (sortMode === 'dateAdded' ? insertDateHeaders(locations, new Date()) : locations),
+    [locations, sortMode],
+  );
+  const getItemLayout = useMemo(
+    () => buildItemLayoutGetter(items, rowHeight, sectionHeight),
+    [items, rowHeight, sectionHeight],
+  );
+  const { listRef, ...scroll } = useScrollToSelection({ items, getItemLayout, selectedId, query });
+  const isReorderable = sortMode === 'custom' && query.trim() === '';
+
+  function renderItem(item, reorderProps) {
+    if (item.sectionTitle) {
+      return (
+        <View style={[styles.section, { height: sectionHeight }]}>
+          <Text variant="label" color="textMuted" role="heading">
+            {item.sectionTitle}
+          </Text>
+        </View>
+      );
+    }
+    return (
+      <LocationRow
+        location={item}
+        number={numbersById.get(item.id)}
+        height={rowHeight}
+        query={query}
+        originName={originName}
+        isSelected={item.id === selectedId}
+        distanceHold={distanceHold}
+        onCommand={onCommand}
+        onSwipeOpen={handleRowOpen}
+        {...getRowContent(distancesById.get(item.id), comparison, unit, sortMode === 'distance')}
+        {...reorderProps}
+      />
+    );
+  }
+
+  const listProps = {
+    testID: 'location-list',
+    keyExtractor: getItemKey,
+    getItemLayout,
+    // Four screens of rows and the first ten stay below 60 mounted rows on the largest phone.
+    windowSize: 4,
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    onScrollBeginDrag() {
+      distanceHold.hold('scroll');
+      scroll.stopFollowing();
+      handleRowOpen(null);
+    },
+    onScrollEndDrag: () => distanceHold.release('scroll'),
+  };
+
+  return (
+    <View
+      testID="location-list-area"
+      style={layout.fill}
+      onLayout={scroll.handleLayout}
+      onTouchStart={() => distanceHold.hold('touch')}
+      onTouchCancel={() => distanceHold.release('touch')}
+      onTouchEnd={distanceHold.releaseAll}
+    >
+      {isReorderable ? (
+        <ReorderableList
+          {...listProps}
+          ref={listRef}
+          locations={items}
+          renderRow={renderItem}
+          onScrollOffsetChange={scroll.handleOffsetChange}
+        />
+      ) : (
+        <Animated.FlatList
+          {...listProps}
+          ref={listRef}
+          data={items}
+          renderItem={({ item }) => renderItem(item)}
+          itemLayoutAnimation={query === '' ? ROW_TRANSITION : undefined}
+          onScroll={({ nativeEvent }) => scroll.handleOffsetChange(nativeEvent.contentOffset.y)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { justifyContent: 'center', paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+});

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useBackHandler } from '../../components/useBackHandler';
+import { filterLocations } from '../../domain/filtering';
+import { useActions, useSelector } from '../../store/AppContext';
+import { selectSortedLocations } from '../../store/selectors';
+import { DraggableSheet } from './DraggableSheet';
+import { ListBody } from './ListBody';
+import { ListHeader } from './ListHeader';
+
+export function LocationListSheet({ groupId, heights }) {
+  const position = useSelector((state) => state.listPosition);
+  const { setListPosition } = useActions();
+  const [query, setQuery] = useState('');
+  const sortedLocations = useSelector(selectSortedLocations, groupId);
+  const matches = useMemo(() => filterLocations(sortedLocations, query), [sortedLocations, query]);
+
+  function changePosition(nextPosition) {
+    if (nextPosition !== 'full') Keyboard.dismiss();
+    setListPosition(nextPosition);
+  }
+
+  useBackHandler(() => changePosition('closed'), useIsFocused());
+
+  return (
+    <DraggableSheet
+      heights={heights}
+      position={position}
+      onPositionChange={changePosition}
+      header={
+        <ListHeader groupId={groupId} matchCount={matches.length} query={query} onQueryChange={setQuery} />
+      }
+    >
+      <ListBody groupId={groupId} locations={matches} query={query} onClearQuery={() => setQuery('')} />
+    </DraggableSheet>
+  );
+}

@@ -1,5 +1,6 @@
 const { Actor } = require('@valhallajs/valhallajs');
-/** The keys that Valhalla requires or that we change, with the values of `valhalla_build_config` 3.9.2. */
+// Valhalla's generator of this configuration needs Python, so the file holds its output for version 3.9.2,
+// reduced to the keys that are required, affect a matrix or are changed by engine.js.
 const DEFAULT_CONFIG = require('./valhallaDefaults.json');
 
 /**

@@ -15,24 +15,22 @@ const SEARCH_CUTOFF_MARGIN_METERS = 100;
 
 const WALKING_METERS_PER_SECOND = 1.4;
 
-/** The points that can have a route, each with its `index` in `points` and `route: null`. */
-async function selectTargets({ engine, travelMode, origin }, points) {
-  if (Math.abs(origin.lat) > MAX_LATITUDE) {
+/** The points that have a road in range, each with the distance to it as `roadOffsetMeters`. */
+async function selectPointsWithRoad(engine, travelMode, points) {
+  const candidates = points.filter(
+    (point) =>
+      point.straightLineMeters <= travelMode.maxStraightLineMeters && Math.abs(point.lat) <= MAX_LATITUDE,
+  );
+  if (candidates.length === 0) {
     return [];
   }
-  const candidates = points
-    .map(({ lat, lng }, index) => ({ lat, lng, index, route: null }))
-    .map((point) => ({ ...point, straightLineMeters: getStraightLineMeters(origin, point) }))
-    .filter((point) => point.straightLineMeters <= travelMode.maxStraightLineMeters)
-    .filter((point) => Math.abs(point.lat) <= MAX_LATITUDE);
-  const [originOffset, ...offsets] = await engine.measureRoadOffsets({
+  const offsets = await engine.measureRoadOffsets({
     costing: travelMode.costing,
-    points: [origin, ...candidates],
+    points: candidates,
     mustBeConnected: false,
   });
-  return candidates
-    .map((point, index) => ({ ...point, roadOffsetMeters: offsets[index] }))
-    .filter((point) => originOffset !== null && point.roadOffsetMeters !== null);
+  candidates.forEach((point, index) => (point.roadOffsetMeters = offsets[index]));
+  return candidates.filter((point) => point.roadOffsetMeters !== null);
 }
 
 function selectNearbyTargets(travelMode, targets) {
@@ -69,23 +67,40 @@ async function routeWithDijkstra({ engine, travelMode, origin }, nearbyTargets) 
   }
 }
 
-/** The nearby targets that no other search would reach either. Proving that again would double the time. */
-async function selectUnreachable({ engine, travelMode }, nearbyTargets) {
+/**
+ * The nearby targets that bidirectional search would not reach either, because it would start and end on the
+ * same roads. Proving that with a search takes several times longer.
+ */
+async function selectUnreachable({ engine, travelMode, origin }, nearbyTargets) {
   const targets = selectUnrouted(nearbyTargets);
   if (travelMode.needsUTurns || targets.length === 0) {
     return [];
   }
+  const points = [origin, ...targets];
   const offsets = await engine.measureRoadOffsets({
     costing: travelMode.costing,
-    points: targets,
+    points,
     mustBeConnected: true,
   });
-  return targets.filter((target, index) => offsets[index] <= getNarrowCutoffMeters(target));
+  const unchangedPoints = points.filter((point, index) => offsets[index] === point.roadOffsetMeters);
+  return unchangedPoints.includes(origin) ? unchangedPoints.slice(1) : [];
 }
 
-async function routeBidirectionally({ engine, travelMode, origin }, targets) {
-  if (targets.length > 0) {
-    assignRoutes(targets, await engine.searchBidirectional({ costing: travelMode.costing, origin, targets }));
+/** Sets `route` on every target that has one. */
+async function routeTargets(context, targets) {
+  const { engine, travelMode, origin } = context;
+  const nearbyTargets = selectNearbyTargets(travelMode, targets);
+  await routeWithDijkstra(context, nearbyTargets);
+
+  const unreachableTargets = await selectUnreachable(context, nearbyTargets);
+  const remainingTargets = selectUnrouted(targets).filter((target) => !unreachableTargets.includes(target));
+  if (remainingTargets.length > 0) {
+    const routes = await engine.searchBidirectional({
+      costing: travelMode.costing,
+      origin,
+      targets: remainingTargets,
+    });
+    assignRoutes(remainingTargets, routes);
   }
 }
 
@@ -100,21 +115,20 @@ function extendToStraightLine({ route, straightLineMeters }) {
 
 /** @returns {Promise<Array<{meters: number, seconds: number}|null>>} One entry per point; null for no route. */
 async function calculateDistances(engine, { originLat, originLng, mode, points }) {
-  const context = { engine, travelMode: TRAVEL_MODES[mode], origin: { lat: originLat, lng: originLng } };
-  const targets = await selectTargets(context, points);
-  const nearbyTargets = selectNearbyTargets(context.travelMode, targets);
+  const travelMode = TRAVEL_MODES[mode];
+  const origin = { lat: originLat, lng: originLng, straightLineMeters: 0 };
+  const allTargets = points.map(({ lat, lng }) => ({
+    lat,
+    lng,
+    straightLineMeters: getStraightLineMeters(origin, { lat, lng }),
+    route: null,
+  }));
 
-  await routeWithDijkstra(context, nearbyTargets);
-  const unreachableTargets = await selectUnreachable(context, nearbyTargets);
-  await routeBidirectionally(
-    context,
-    selectUnrouted(targets).filter((target) => !unreachableTargets.includes(target)),
-  );
-
-  return points.map((point, index) => {
-    const target = targets.find((candidate) => candidate.index === index);
-    return target?.route ? extendToStraightLine(target) : null;
-  });
+  const pointsWithRoad = await selectPointsWithRoad(engine, travelMode, [origin, ...allTargets]);
+  if (pointsWithRoad.includes(origin)) {
+    await routeTargets({ engine, travelMode, origin }, pointsWithRoad.slice(1));
+  }
+  return allTargets.map((target) => target.route && extendToStraightLine(target));
 }
 
 module.exports = { calculateDistances };

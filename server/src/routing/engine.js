@@ -10,8 +10,16 @@ const MAX_ROAD_OFFSET_METERS = 3000;
  */
 const DRIVING_MATRIX_LIMIT_METERS = 1_000_000;
 
-function createMatrixActor(archivePath, algorithm) {
+/**
+ * Valhalla offers a farther road as well when the nearest one leads to fewer junctions than `minimum_reachability`.
+ * Counting them takes most of the time of a small matrix, so the Dijkstra search counts fewer than the default.
+ */
+const DEFAULT_REACHABILITY = 50;
+const DIJKSTRA_REACHABILITY = 10;
+
+function createMatrixActor(archivePath, algorithm, minimumReachability) {
   return createActor(archivePath, (config) => {
+    config.loki.service_defaults.minimum_reachability = minimumReachability;
     config.loki.service_defaults.search_cutoff = MAX_ROAD_OFFSET_METERS;
     config.service_limits.auto.max_matrix_distance = DRIVING_MATRIX_LIMIT_METERS;
     config.thor.source_to_target_algorithm = algorithm;
@@ -55,17 +63,17 @@ async function requestMatrix(actor, options, targets) {
  * `searchCutoffMeters` to narrow the search for its road. Every result has one entry per point, in order.
  */
 function createEngine(archivePath) {
-  const dijkstraActor = createMatrixActor(archivePath, 'timedistancematrix');
-  const bidirectionalActor = createMatrixActor(archivePath, 'costmatrix');
+  const dijkstraActor = createMatrixActor(archivePath, 'timedistancematrix', DIJKSTRA_REACHABILITY);
+  const bidirectionalActor = createMatrixActor(archivePath, 'costmatrix', DEFAULT_REACHABILITY);
 
   /**
-   * The distance from each point to its road, or null if it has none. `mustBeConnected` skips roads that lead to
-   * fewer than 50 junctions where another is in range, as a matrix does; that check takes most of the call's time.
+   * The distance from each point to its nearest road, or null if it has none. With `mustBeConnected`, to the
+   * nearest road that bidirectional search considers connected, if one is in range.
    */
   async function measureRoadOffsets({ costing, points, mustBeConnected }) {
     const locations = points.map(({ lat, lng }) => ({
       ...toLocation({ lat, lng }),
-      minimum_reachability: mustBeConnected ? undefined : 0,
+      minimum_reachability: mustBeConnected ? DEFAULT_REACHABILITY : 0,
     }));
     const results = await dijkstraActor.locate({ costing, locations });
     return results.map(({ edges }, index) => {

@@ -53,20 +53,29 @@ function createRouter({ dataDirectory, limits }) {
     return { isReady: problem === null, reason: problem };
   }
 
+  function assertReady() {
+    const { isReady, reason } = getStatus();
+    if (!isReady) {
+      throw new RoutingUnavailableError(reason, MISSING_TILES_RETRY_AFTER_SECONDS);
+    }
+  }
+
   /**
    * @param {{originLat: number, originLng: number, mode: 'driving'|'walking', points: {lat, lng}[]}} request
    * @returns {Promise<Array<{meters: number, seconds: number}|null>>} One entry per point; null for no route.
    * @throws {RoutingUnavailableError} On missing tiles, overload, a timeout or a crash.
    */
   async function getDistances(request) {
-    const { isReady, reason } = getStatus();
-    if (!isReady) {
-      throw new RoutingUnavailableError(reason, MISSING_TILES_RETRY_AFTER_SECONDS);
-    }
+    assertReady();
     const worker = await pool.acquire().catch(() => {
-      throw new RoutingUnavailableError('No routing process is free.', OVERLOAD_RETRY_AFTER_SECONDS);
+      throw new RoutingUnavailableError(
+        'Routing is overloaded: no worker process is free.',
+        OVERLOAD_RETRY_AFTER_SECONDS,
+      );
     });
     try {
+      // The tiles can disappear while a request is queued.
+      assertReady();
       const distances = await worker.calculateDistances(request, calculationTimeoutMs);
       await pool.release(worker);
       return distances;

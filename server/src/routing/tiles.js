@@ -17,6 +17,13 @@ async function findToolDirectory() {
   return stdout.trim();
 }
 
+/** On an extract without roads, valhalla_build_tiles aborts on a temporary file that it never wrote. */
+function explainBuildError(error) {
+  throw error.message.includes('edge_shapes.bin: No such file')
+    ? new Error('The extract contains no roads or paths, so routing tiles cannot be built.', { cause: error })
+    : error;
+}
+
 async function writeArchive({ sortedPbfPath, buildDirectory, reportProgress }) {
   const toolDirectory = await findToolDirectory();
   const tileDirectory = path.join(buildDirectory, 'tiles');
@@ -29,14 +36,11 @@ async function writeArchive({ sortedPbfPath, buildDirectory, reportProgress }) {
   reportProgress('Reading country borders for routing');
   await runCommand(path.join(toolDirectory, 'valhalla_build_admins'), args);
   reportProgress('Building routing tiles');
-  await runCommand(path.join(toolDirectory, 'valhalla_build_tiles'), args);
+  await runCommand(path.join(toolDirectory, 'valhalla_build_tiles'), args).catch(explainBuildError);
 
   const tilePaths = (await fs.readdir(tileDirectory, { recursive: true })).filter((name) =>
     name.endsWith('.gph'),
   );
-  if (tilePaths.length === 0) {
-    throw new Error('The extract contains no roads or paths, so no routing tiles were built.');
-  }
   await tar.create({ file: getArchivePath(buildDirectory), cwd: tileDirectory, portable: true }, tilePaths);
   reportProgress(`Built ${tilePaths.length} routing tiles`);
 }

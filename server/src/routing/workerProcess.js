@@ -13,15 +13,17 @@ function startWorkerProcess(archivePath) {
     // The binding builds a separate engine, with its own memory, on every pool thread that it runs on.
     env: { ...process.env, UV_THREADPOOL_SIZE: '1' },
     execArgv: [],
-    // Ctrl+C must not reach the workers while the server drains. They exit when the channel closes.
-    detached: true,
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  let isRunning = true;
   let rejectCurrentRequest = () => {};
-  const exited = new Promise((resolve) => {
+  const termination = new Promise((resolve) => {
     child.on('exit', (exitCode, signal) => resolve(signal ?? `exit code ${exitCode}`));
     child.on('error', (error) => resolve(error.code));
-  }).then((cause) => rejectCurrentRequest(`The routing process stopped unexpectedly (${cause}).`));
+  }).then((cause) => {
+    isRunning = false;
+    rejectCurrentRequest(`The routing process stopped unexpectedly (${cause}).`);
+  });
 
   /** After a rejection the process is in an unknown state and must be stopped. */
   function calculateDistances(request, timeoutMs) {
@@ -29,8 +31,8 @@ function startWorkerProcess(archivePath) {
     return new Promise((resolve, reject) => {
       rejectCurrentRequest = (message) => reject(new RoutingUnavailableError(message));
       timer = setTimeout(rejectCurrentRequest, timeoutMs, `Routing timed out after ${timeoutMs} ms.`);
-      child.once('message', ({ distances, errorCode }) =>
-        distances ? resolve(distances) : rejectCurrentRequest(`Routing failed with error ${errorCode}.`),
+      child.once('message', ({ distances }) =>
+        distances ? resolve(distances) : rejectCurrentRequest('Routing failed; the tiles may be damaged.'),
       );
       child.send(request);
     }).finally(() => clearTimeout(timer));
@@ -38,10 +40,10 @@ function startWorkerProcess(archivePath) {
 
   function stopProcess() {
     child.kill('SIGKILL');
-    return exited;
+    return termination;
   }
 
-  return { calculateDistances, stopProcess, isRunning: () => child.connected };
+  return { calculateDistances, stopProcess, isRunning: () => isRunning };
 }
 
 module.exports = { startWorkerProcess };

@@ -20,7 +20,6 @@ const optionsSchema = z
     mapsApps: z.literal('none'),
     routing: z.literal('failed'),
     storage: z.literal('full'),
-    fontScale: z.coerce.number().min(0.5).max(4),
     api: z.string().regex(/^http:\/\/(localhost|127\.0\.0\.1):\d+\/?$/, 'Expected http://localhost:PORT'),
   })
   .partial();

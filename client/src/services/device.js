@@ -2,7 +2,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { PixelRatio } from 'react-native';
-import { PixelRatio } from 'react-native';
 
 const HAPTICS = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -19,10 +18,6 @@ export const device = {
   /** Never rejects: a haptic only accompanies an action, and some devices have no vibrator. */
   triggerHaptic(kind) {
     return HAPTICS[kind]().catch(() => {});
-  },
-
-  getFontScale() {
-    return PixelRatio.getFontScale();
   },
 
   getRegion() {

@@ -12,11 +12,11 @@ const INITIALS = /^\p{L}{1,2}( \p{L}){1,4}$/u;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-function listNameSpellings(name, tags) {
+function listNameSpellings(tags) {
   const otherNames = Object.keys(tags)
     .filter((key) => NAME_KEY.test(key))
     .flatMap((key) => tags[key].split(';'));
-  const spellings = listSpellings([name, ...otherNames].filter(Boolean));
+  const spellings = listSpellings([tags.name ?? tags.operator, ...otherNames].filter(Boolean));
   const initials = spellings.filter((words) => INITIALS.test(words.join(' ')));
   return [...spellings, ...initials.map((words) => [words.join('')])];
 }
@@ -32,21 +32,23 @@ function getAddressParts({ kind, tags, has_address: hasAddress, nearest_street: 
   };
 }
 
+/** "Greenleaf Bank ATM", "Playground" or "12 Main Street". */
+function describeUnnamedPlace({ tags, categoryIds, parts: { houseNumber, road }, countryCode }) {
+  return categoryIds.length > 0
+    ? [tags.brand ?? tags.operator, getCategoryName(categoryIds)].filter(Boolean).join(' ')
+    : formatAddress({ houseNumber, road }, countryCode);
+}
+
 /** Turns a row of `located_features` into a row of `places`. */
 function buildPlaceRow(feature) {
   const { id, source_ref, kind, tags, lat, lng, prominence, area_names: areaNames } = feature;
   const countryCode = iso1A2Code([lng, lat]) ?? undefined;
   const categoryIds = matchCategories(tags);
   const parts = getAddressParts(feature);
-  const ownName = tags.name ?? (categoryIds.length > 0 ? (tags.brand ?? tags.operator) : undefined);
-  const name =
-    ownName ??
-    (categoryIds.length > 0
-      ? getCategoryName(categoryIds)
-      : formatAddress({ houseNumber: parts.houseNumber, road: parts.road }, countryCode));
+  const name = tags.name ?? describeUnnamedPlace({ tags, categoryIds, parts, countryCode });
 
   const words = {
-    names: listNameSpellings(ownName, tags),
+    names: listNameSpellings(tags),
     categories: categoryIds.map(toCategoryWord),
     houseNumber: splitWords(parts.houseNumber ?? ''),
     streets: kind === 'street' || !parts.road ? [] : listSpellings([parts.road]),

@@ -16,10 +16,10 @@ const SETTLEMENTS = {
 const BOUNDARY_CITY_RANKS = { 8: 1, 7: 3, 6: 4 };
 const COUNTRY_ADMIN_LEVEL = '2';
 
-/** Categories that people look for even where the place has no name. */
+/** Categories that people look for even where the place has no name: most, except street furniture. */
 const UNNAMED_CATEGORY_ID =
-  /^(shop\/(?!vacant|yes)|healthcare\/|leisure\/(playground|park|dog_park|fitness_centre|sports_centre)$|tourism\/(hotel|viewpoint|camp_site|picnic_site)$|amenity\/(atm|bank|bar|bicycle_rental|cafe|car_rental|car_wash|charging_station|clinic|dentist|doctors|drinking_water|fast_food|fuel|hospital|ice_cream|kindergarten|library|parcel_locker|parking|pharmacy|place_of_worship|police|post_box|post_office|pub|recycling|restaurant|school|taxi|toilets|veterinary)$)/;
-/** Named objects that are no destination: tracks, cables, and the individual signs of a route. */
+  /^(shop|healthcare|amenity\/(?!bench|waste|parking_|bicycle_parking|shelter|hunting_stand|vending_machine|grit_bin|clock|letter_box|trolley_bay|loading_dock|lounger)|leisure\/(playground|park|dog_park|fitness_centre|sports_centre)$|tourism\/(hotel|museum|viewpoint|camp_site|picnic_site)$)/;
+/** Named lines with these keys, such as tracks and cables, are not destinations. */
 const IGNORED_LINE_KEYS = ['railway', 'power', 'boundary', 'route', 'barrier'];
 const UNBUILT_HIGHWAYS = [
   'proposed',

@@ -2,6 +2,16 @@ const { CATEGORIES, loadTranslations } = require('../search/categories');
 
 const ENGLISH = loadTranslations('en');
 
+/** Tags that put a place in a category although the tagging schema does not say so. */
+const IMPLIED_CATEGORY_IDS = new Map([
+  ['atm=yes', 'amenity/atm'],
+  ['sport=fitness', 'leisure/fitness_centre'],
+  ['amenity=gym', 'leisure/fitness_centre'],
+  ['healthcare=pharmacy', 'amenity/pharmacy'],
+]);
+
+const CATEGORY_KEYS = new Set(['atm', ...CATEGORIES.flatMap(({ tags }) => Object.keys(tags))]);
+
 /** By their first tag, as "key=value". */
 const categoriesByTag = new Map();
 for (const category of CATEGORIES) {
@@ -10,9 +20,9 @@ for (const category of CATEGORIES) {
 }
 
 function listTags(tags) {
-  return Object.entries(tags).flatMap(([key, values]) =>
-    values.split(';').map((value) => `${key}=${value.trim()}`),
-  );
+  return Object.entries(tags)
+    .filter(([key]) => CATEGORY_KEYS.has(key))
+    .flatMap(([key, values]) => values.split(';').map((value) => `${key}=${value.trim()}`));
 }
 
 /** The ids of the categories whose tags are all among `tags`, in the order of the tags. */
@@ -22,7 +32,7 @@ function matchCategories(tags) {
     .flatMap((tag) => categoriesByTag.get(tag) ?? [])
     .filter((category) => listTags(category.tags).every((tag) => presentTags.includes(tag)))
     .map(({ id }) => id);
-  return tags.atm === 'yes' ? [...categoryIds, 'amenity/atm'] : categoryIds;
+  return [...new Set([...categoryIds, ...presentTags.flatMap((tag) => IMPLIED_CATEGORY_IDS.get(tag) ?? [])])];
 }
 
 /** The English name of the most general of `categoryIds`, for a place that has no name. */

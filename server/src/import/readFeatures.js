@@ -19,7 +19,10 @@ async function* readFeatures(sortedPbfPath) {
   const completion = Promise.all([once(child, 'close'), text(child.stderr)]);
   try {
     for await (const line of readline.createInterface({ input: child.stdout })) {
-      yield JSON.parse(line);
+      // An extract without features gives one empty line.
+      if (line) {
+        yield JSON.parse(line);
+      }
     }
     const [[exitCode, signal], stderr] = await completion;
     if (exitCode !== 0) {

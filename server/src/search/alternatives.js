@@ -13,8 +13,17 @@ const { isNumber } = require('./words');
  * @property {number} [placeCount] An upper bound on the places that match.
  */
 
-const COSTS = { exact: 0, equivalent: 0.02, spacing: 0.1, prefix: 0.3, related: 0.45, typo: 0.55 };
+const COSTS = {
+  exact: 0,
+  equivalent: 0.02,
+  spacing: 0.05,
+  substitute: 0.15,
+  prefix: 0.3,
+  related: 0.45,
+  typo: 0.55,
+};
 const MAX_PHRASE_LENGTH = 4;
+const MAX_TYPO_PHRASE_LENGTH = 2;
 const MAX_CORRECTED_TERM_COUNT = 6;
 /** Shorter words are within one edit of the start of too many others. */
 const MIN_TYPO_PREFIX_LENGTH = 5;
@@ -61,32 +70,32 @@ function listCorrectedAlternatives({ word, isPrefix }) {
   ];
 }
 
+/** The terms of `phrase` share the cost of each alternative. */
+function listPhraseAlternatives(phrase, misspeltTerms) {
+  const allowPrefix = phrase.at(-1).isPrefix;
+  const allowTypo =
+    phrase.length <= MAX_TYPO_PHRASE_LENGTH && phrase.some((term) => misspeltTerms.includes(term));
+  return findCategories(
+    phrase.map(({ word }) => word),
+    { allowPrefix, allowTypo },
+  ).map(({ word, matches }) => ({
+    words: [word],
+    isPrefix: false,
+    cost: matches.reduce((sum, match) => sum + COSTS[match], 0) / phrase.length,
+  }));
+}
+
 /** For each term, the categories of the longest phrase that it is part of. */
 function listCategoryAlternatives(terms, misspeltTerms) {
-  const alternativesByIndex = terms.map(() => null);
-  for (let length = Math.min(MAX_PHRASE_LENGTH, terms.length); length > 0; length -= 1) {
-    for (let start = 0; start + length <= terms.length; start += 1) {
-      const phrase = terms.slice(start, start + length);
-      const meaning =
-        !alternativesByIndex.slice(start, start + length).some(Boolean) &&
-        findCategories(
-          phrase.map(({ word }) => word),
-          {
-            allowPrefix: phrase.at(-1).isPrefix,
-            allowTypo: phrase.some((term) => misspeltTerms.includes(term)),
-          },
-        );
-      if (meaning) {
-        const alternatives = meaning.categoryWords.map((word) =>
-          createAlternative([word], false, meaning.match),
-        );
-        // The terms of a phrase share its cost.
-        const sharedAlternatives = alternatives.map((item) => ({ ...item, cost: item.cost / length }));
-        alternativesByIndex.fill(sharedAlternatives, start, start + length);
+  const alternativesByIndex = terms.map(() => []);
+  for (let length = MAX_PHRASE_LENGTH; length > 0; length -= 1) {
+    for (let start = 0, end = length; end <= terms.length; start += 1, end += 1) {
+      if (alternativesByIndex.slice(start, end).flat().length === 0) {
+        alternativesByIndex.fill(listPhraseAlternatives(terms.slice(start, end), misspeltTerms), start, end);
       }
     }
   }
-  return alternativesByIndex.map((alternatives) => alternatives ?? []);
+  return alternativesByIndex;
 }
 
 /** Returns `terms` with those of `alternativesByIndex` that occur in the imported region. */

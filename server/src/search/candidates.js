@@ -33,16 +33,15 @@ function joinQueries(queries, operator) {
   return `(${queries.join(operator)})`;
 }
 
-/** A tsquery for any alternative of `terms` in any of `fields`. House numbers never match by prefix. */
-function buildAnyQuery(terms, fields, lexemePrefix) {
-  const queries = terms
-    .flatMap(({ alternatives }) => alternatives)
-    .flatMap(({ words, isPrefix }) =>
-      fields.map((field) => {
-        const allWords = words.map((word) => `'${lexemePrefix}${field}${word}'`).join('&');
-        return isPrefix && field !== FIELDS.houseNumber ? `${allWords}:*` : allWords;
-      }),
-    );
+/** A tsquery for any alternative of `term` in any of `fields`. An unfinished number matches only in names. */
+function buildTermQuery({ alternatives, role }, fields, lexemePrefix) {
+  const prefixFields = role === 'number' ? [FIELDS.name] : [FIELDS.name, FIELDS.address];
+  const queries = alternatives.flatMap(({ words, isPrefix }) =>
+    fields.map((field) => {
+      const allWords = words.map((word) => `'${lexemePrefix}${field}${word}'`).join('&');
+      return isPrefix && prefixFields.includes(field) ? `${allWords}:*` : allWords;
+    }),
+  );
   return joinQueries([...new Set(queries)], '|');
 }
 
@@ -51,11 +50,15 @@ function buildAnyQuery(terms, fields, lexemePrefix) {
  * The second condition keeps "Main Street" from matching everything on that street.
  */
 function buildQuery(terms, titleTerms, lexemePrefix = '') {
-  const isImpliedByTitle = terms.length === 1 && titleTerms.length === 1;
-  const termQueries = terms.map((term) => buildAnyQuery([term], Object.values(FIELDS), lexemePrefix));
-  const titleQueries =
-    titleTerms.length > 0 ? [buildAnyQuery(titleTerms, [FIELDS.name, FIELDS.houseNumber], lexemePrefix)] : [];
-  return joinQueries(isImpliedByTitle ? titleQueries : [...termQueries, ...titleQueries], '&');
+  const termQueries = terms.map((term) => buildTermQuery(term, Object.values(FIELDS), lexemePrefix));
+  if (titleTerms.length === 0) {
+    return joinQueries(termQueries, '&');
+  }
+  const titleQuery = joinQueries(
+    titleTerms.map((term) => buildTermQuery(term, [FIELDS.name, FIELDS.houseNumber], lexemePrefix)),
+    '|',
+  );
+  return titleTerms.length === 1 ? titleQuery : joinQueries([...termQueries, titleQuery], '&');
 }
 
 function countPlaces({ alternatives }) {

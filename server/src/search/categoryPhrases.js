@@ -44,13 +44,15 @@ function listTagValues() {
   }));
 }
 
-/** @returns {Map<string, {categoryWords: Set<string>, isRelatedTerm: boolean}>} By key. */
-function indexPhrases(entries, isRelatedTerm = false) {
+/** @returns {Map<string, Map<string, 'exact' | 'substitute' | 'related'>>} For each key, its category words. */
+function indexPhrases(entries, match = 'exact') {
   const index = new Map();
-  for (const { phrases, categoryIds } of entries) {
+  for (const { phrases, categoryIds, substituteIds = [] } of entries) {
     for (const key of phrases.filter(Boolean).flatMap(listKeys)) {
-      const categoryWords = [...(index.get(key)?.categoryWords ?? []), ...categoryIds.map(toCategoryWord)];
-      index.set(key, { categoryWords: new Set(categoryWords), isRelatedTerm });
+      const meaning = index.get(key) ?? new Map();
+      categoryIds.forEach((id) => meaning.set(toCategoryWord(id), match));
+      substituteIds.forEach((id) => meaning.set(toCategoryWord(id), 'substitute'));
+      index.set(key, meaning);
     }
   }
   return index;
@@ -58,7 +60,7 @@ function indexPhrases(entries, isRelatedTerm = false) {
 
 const relatedTerms = indexPhrases(
   listTranslated(ENGLISH_LOCALES, ({ terms = '' }) => terms.split(',')),
-  true,
+  'related',
 );
 const englishNames = new Map([
   ...indexPhrases([...listTranslated(ENGLISH_LOCALES, listNames), ...listTagValues()]),
@@ -66,7 +68,7 @@ const englishNames = new Map([
 ]);
 /** A later source replaces an earlier one. */
 const MEANINGS = new Map([
-  ...[...relatedTerms].filter(([, { categoryWords }]) => categoryWords.size <= MAX_CATEGORIES_PER_TERM),
+  ...[...relatedTerms].filter(([, meaning]) => meaning.size <= MAX_CATEGORIES_PER_TERM),
   ...indexPhrases(listTranslated(OTHER_LOCALES, listNames)),
   ...englishNames,
 ]);
@@ -74,34 +76,34 @@ const MEANINGS = new Map([
 const keysByPrefix = new Map();
 for (const key of englishNames.keys()) {
   const prefix = key.slice(0, MIN_PREFIX_LENGTH);
-  keysByPrefix
-    .set(prefix, keysByPrefix.get(prefix) ?? [])
-    .get(prefix)
-    .push(key);
+  keysByPrefix.set(prefix, [...(keysByPrefix.get(prefix) ?? []), key]);
+}
+
+function listMeanings(keys, keyMatch) {
+  const matchesByWord = new Map(keys.flatMap((key) => [...MEANINGS.get(key)]));
+  return [...matchesByWord].map(([word, categoryMatch]) => ({ word, matches: [keyMatch, categoryMatch] }));
 }
 
 /**
  * The categories that `words` mean as a whole.
  *
- * @returns {{categoryWords: string[], match: 'exact' | 'related' | 'prefix' | 'typo'} | null}
+ * @returns {Array<{word: string, matches: string[]}>} `matches` says how the phrase and the category matched.
  */
 function findCategories(words, { allowPrefix, allowTypo }) {
   const typedKey = words.join('');
-  const meaning = MEANINGS.get(typedKey);
-  if (meaning) {
-    return { categoryWords: [...meaning.categoryWords], match: meaning.isRelatedTerm ? 'related' : 'exact' };
+  if (MEANINGS.has(typedKey)) {
+    return listMeanings([typedKey], 'exact');
   }
-  const completions = allowPrefix
-    ? (keysByPrefix.get(typedKey.slice(0, MIN_PREFIX_LENGTH)) ?? []).filter((key) => key.startsWith(typedKey))
-    : [];
-  const keys =
-    completions.length === 0 && allowTypo && typedKey.length >= MIN_TYPO_LENGTH
-      ? listSingleEdits(typedKey).filter((key) => englishNames.has(key))
-      : completions;
-  const categoryWords = new Set(keys.flatMap((key) => [...englishNames.get(key).categoryWords]));
-  return keys.length === 0
-    ? null
-    : { categoryWords: [...categoryWords], match: completions.length > 0 ? 'prefix' : 'typo' };
+  const similarKeys = (allowPrefix && keysByPrefix.get(typedKey.slice(0, MIN_PREFIX_LENGTH))) || [];
+  const completions = similarKeys.filter((key) => key.startsWith(typedKey));
+  if (completions.length > 0) {
+    return listMeanings(completions, 'prefix');
+  }
+  const edits = allowTypo && typedKey.length >= MIN_TYPO_LENGTH ? listSingleEdits(typedKey) : [];
+  return listMeanings(
+    edits.filter((key) => englishNames.has(key)),
+    'typo',
+  );
 }
 
 module.exports = { findCategories };

@@ -4,8 +4,12 @@ const SAME_NAME_METERS = 60;
 const SAME_CATEGORY_METERS = 150;
 const SAME_AREA_METERS = 10_000;
 
+function isArea({ prominence, words }) {
+  return prominence > 1 && words.categories.length === 0;
+}
+
 function getDuplicateRadius(first, second) {
-  if (first.prominence > 1 && second.prominence > 1) {
+  if (isArea(first) && isArea(second)) {
     return SAME_AREA_METERS;
   }
   const hasSameCategory = first.words.categories.some((category) =>

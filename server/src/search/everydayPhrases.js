@@ -1,10 +1,11 @@
 /**
- * Everyday phrases for which the tagging schema has no category or the wrong ones, with the category ids that
- * they mean. These replace the schema's meaning. Plurals and "shop" or "store" are added automatically.
+ * Everyday phrases for which the tagging schema has no category or the wrong ones. Each row has the phrases, the
+ * category ids that they mean and, optionally, substitutes that rank lower. Plurals and "shop" or "store" are
+ * added automatically.
  */
 const EVERYDAY_PHRASES = [
   ['coffee, coffee house, espresso', 'amenity/cafe'],
-  ['grocery, food shop', 'shop/supermarket shop/convenience shop/greengrocer'],
+  ['grocery, food shop', 'shop/supermarket shop/greengrocer', 'shop/convenience'],
   ['corner shop, bodega, mini market', 'shop/convenience'],
   ['food, eat, somewhere to eat, place to eat, lunch, dinner', 'amenity/restaurant amenity/fast_food'],
   ['breakfast, brunch', 'amenity/cafe shop/bakery'],
@@ -31,11 +32,12 @@ const EVERYDAY_PHRASES = [
   ['tram, tram stop, streetcar', 'railway/tram_stop'],
   ['cash, cash machine, cashpoint', 'amenity/atm'],
   ['post, mail', 'amenity/post_office amenity/post_box'],
+  ['pharmacy', 'amenity/pharmacy', 'shop/chemist'],
   ['chemist, drugstore, drug store', 'amenity/pharmacy shop/chemist'],
   ['doctor, gp, physician, surgery, urgent care', 'amenity/doctors amenity/clinic'],
   ['er, emergency room, a&e, a and e', 'amenity/hospital'],
   ['vet, veterinarian', 'amenity/veterinary'],
-  ['gym, fitness, workout', 'leisure/fitness_centre leisure/sports_centre'],
+  ['gym, fitness, fitness centre, workout', 'leisure/fitness_centre', 'leisure/sports_centre'],
   [
     'pool, swimming, swimming pool',
     'leisure/swimming_pool leisure/sports_centre/swimming leisure/water_park',
@@ -52,6 +54,10 @@ const EVERYDAY_PHRASES = [
   ['daycare, nursery, preschool', 'amenity/kindergarten amenity/childcare'],
   ['church', 'amenity/place_of_worship/christian'],
   ['cemetery, graveyard', 'landuse/cemetery amenity/grave_yard'],
-].map(([phrases, categoryIds]) => ({ phrases: phrases.split(', '), categoryIds: categoryIds.split(' ') }));
+].map(([phrases, categoryIds, substituteIds]) => ({
+  phrases: phrases.split(', '),
+  categoryIds: categoryIds.split(' '),
+  substituteIds: substituteIds?.split(' '),
+}));
 
 module.exports = { EVERYDAY_PHRASES };

@@ -1,3 +1,4 @@
+const { isCountryName } = require('./countryNames');
 const { isNumber, splitWords } = require('./words');
 
 const MAX_TERM_COUNT = 24;
@@ -27,16 +28,17 @@ function getRole(word, previousWord = '') {
 }
 
 function splitTerms(text) {
-  return text.split(/[,\n]/).flatMap((segment) =>
-    splitWords(segment).map((word, index, words) => ({
-      word,
-      startsSegment: index === 0,
-      role: getRole(word, words[index - 1]),
-    })),
+  const segments = text
+    .split(/[,\n]/)
+    .map(splitWords)
+    .filter((words) => words.length > 0);
+  const endsWithCountry = segments.length > 1 && isCountryName(segments.at(-1));
+  return (endsWithCountry ? segments.slice(0, -1) : segments).flatMap((words) =>
+    words.map((word, index) => ({ word, startsSegment: index === 0, role: getRole(word, words[index - 1]) })),
   );
 }
 
-/** @returns {Term[]} Without "near me" and unit numbers, unless the query has nothing else. */
+/** @returns {Term[]} Without "near me", unit numbers and a final country, unless the query has nothing else. */
 function parseQuery(query) {
   const strippedTerms = splitTerms(query.replace(PROXIMITY_PHRASE, ' ').replace(UNIT_NUMBER, ' '));
   return (strippedTerms.length > 0 ? strippedTerms : splitTerms(query))

@@ -5,11 +5,23 @@ const { parseQuery } = require('./parseQuery');
 const { rankPlaces } = require('./ranking');
 
 const MAX_RESULT_COUNT = 10;
-/** No fallback is tried once a place this near matches at most at this cost. */
-const GOOD_MATCH = { distanceMeters: 50_000, termCost: 0.45 };
+const GOOD_MATCH_METERS = 50_000;
+/** Allows an unfinished word, a category or a city, but not a word that is only in the place's street. */
+const GOOD_TERM_COST = 0.3;
+/** Allows the street and number too, as in "Ferry Café, 2 Eastbank Road". */
+const GOOD_TERM_COST_AFTER_WHOLE_NAME = 0.45;
 
-function isGoodMatch({ termCost, distanceMeters, prominence }) {
-  return termCost <= GOOD_MATCH.termCost && distanceMeters / prominence <= GOOD_MATCH.distanceMeters;
+function isWholeTitle({ coverage }) {
+  return coverage === 1;
+}
+
+/** No fallback is tried once a place is a good match. */
+function isGoodMatch(place) {
+  const isWholeName = place.title.kind === 'name' && isWholeTitle(place);
+  return (
+    Math.max(...place.termCosts) <= (isWholeName ? GOOD_TERM_COST_AFTER_WHOLE_NAME : GOOD_TERM_COST) &&
+    place.distanceMeters / place.prominence <= GOOD_MATCH_METERS
+  );
 }
 
 /** Finds the street of an unmapped house number, and places that lack a typed postcode or filler word. */
@@ -22,32 +34,33 @@ function findByRequiredTerms(database, terms, bias) {
 }
 
 /**
- * Drops words from the end, where a pasted address names areas that the data may lack. So that nonsense finds
- * nothing, what remains must be a place's whole title, unless the dropped words followed a comma.
+ * Drops words from the end, where a pasted address names areas that the data may lack, until what remains is a
+ * place's whole title. Part of a title is accepted only before a comma, so that nonsense finds nothing.
  */
 async function searchLeadingTerms(database, terms, bias) {
+  let partialMatches = [];
   for (let count = terms.length - 1; count > 0; count -= 1) {
-    const leadingTerms = terms.slice(0, count);
-    const droppedTerm = terms[count];
-    if (droppedTerm.role === 'required' || droppedTerm.startsSegment) {
-      const candidates = await findByRequiredTerms(database, leadingTerms, bias);
-      const followsComma = terms.slice(1, count + 1).some(({ startsSegment }) => startsSegment);
-      const places = rankPlaces(leadingTerms, candidates).filter(
-        ({ coverage }) => followsComma || coverage === 1,
-      );
-      if (places.length > 0) {
+    const { role, startsSegment } = terms[count];
+    if (role === 'required' || startsSegment) {
+      const leadingTerms = terms.slice(0, count);
+      const places = rankPlaces(leadingTerms, await findByRequiredTerms(database, leadingTerms, bias));
+      if (places.some(isWholeTitle)) {
         return places;
+      }
+      if (startsSegment && partialMatches.length === 0) {
+        partialMatches = places;
       }
     }
   }
-  return [];
+  return partialMatches;
 }
 
 /** Drops a name before an address, as in "Unmapped Ltd, 12 Main Street". */
 async function searchTrailingAddress(database, terms, bias) {
   const addressStart = terms.findIndex(({ startsSegment }, index) => startsSegment && index > 0);
   const addressTerms = addressStart > 0 ? terms.slice(addressStart) : [];
-  return addressTerms.some(({ role }) => role === 'number') ? searchTerms(database, addressTerms, bias) : [];
+  const isAddress = ['number', 'required'].every((role) => addressTerms.some((term) => term.role === role));
+  return isAddress ? searchTerms(database, addressTerms, bias) : [];
 }
 
 /** Tries the terms as typed, then each fallback only after a miss. */
@@ -61,15 +74,17 @@ async function searchTerms(database, typedTerms, bias) {
 
   const terms = await correctTerms(database, resolvedTerms);
   candidates.push(...(await findCandidates(database, { terms, bias })));
+  const hasCompleteMatch = candidates.length > 0;
   if (terms.some(({ role }) => role !== 'required')) {
     candidates.push(...(await findByRequiredTerms(database, terms, bias)));
   }
-  if (candidates.length > 0) {
-    return rankPlaces(terms, candidates);
+  const places = rankPlaces(terms, candidates);
+  if (hasCompleteMatch || places.some(isWholeTitle)) {
+    return places;
   }
 
-  const leadingPlaces = await searchLeadingTerms(database, terms, bias);
-  return leadingPlaces.length > 0 ? leadingPlaces : searchTrailingAddress(database, typedTerms, bias);
+  const looserPlaces = [...(await searchLeadingTerms(database, terms, bias)), ...places];
+  return looserPlaces.length > 0 ? looserPlaces : searchTrailingAddress(database, typedTerms, bias);
 }
 
 /**

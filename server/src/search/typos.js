@@ -1,8 +1,9 @@
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 30;
 
+/** "ss" counts as one letter too, because it stands for "ß". */
 const ALPHABETS = [
-  'abcdefghijklmnopqrstuvwxyz',
+  [...'abcdefghijklmnopqrstuvwxyz', 'ss'],
   'абвгдежзиклмнопрстуфхцчшщъыьэюяієђјљњћџ',
   'αβγδεζηθικλμνξοπρστυφχψω',
   'ابتثجحخدذرزسشصضطظعغفقكلمنهويةى',
@@ -20,7 +21,7 @@ function listSingleEdits(word) {
     const head = word.slice(0, index);
     const tail = word.slice(index);
     edits.add(head + tail.slice(1));
-    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    edits.add(head + tail.replace(/^(.)(.)/, '$2$1')).add(head + tail.replace(/^(ss|.)(ss|.)/, '$2$1'));
     for (const letter of alphabet) {
       edits.add(head + letter + tail).add(head + letter + tail.slice(1));
     }

@@ -16,6 +16,9 @@ function createActor(archivePath, adjustConfig = () => {}) {
     logging: { type: '' },
     mjolnir: { tile_extract: archivePath },
   };
+  // Memory that is set aside for each target of a matrix. The default takes 3 GB of address space for 24 targets,
+  // which can make a later fork fail with ENOMEM.
+  config.thor.max_reserved_labels_count_bidir_dijkstras = 200_000;
   adjustConfig(config);
   const actor = new Actor(config);
   retainedActors.push(actor);

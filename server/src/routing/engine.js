@@ -5,37 +5,50 @@ const { createActor } = require('./actors');
 const MAX_ROAD_OFFSET_METERS = 3000;
 
 /**
- * Valhalla derives its search limits from this value, and adds up to 12 hours of cost to an origin whose nearest
- * road is disconnected. The default of 400 km ends the Dijkstra search before such an origin is expanded.
- */
-const DRIVING_MATRIX_LIMIT_METERS = 1_000_000;
-
-/**
- * Valhalla offers a farther road as well when the nearest one leads to fewer junctions than `minimum_reachability`.
- * Counting them takes most of the time of a small matrix, so the Dijkstra search counts fewer than the default.
+ * Valhalla offers a farther road as well when the nearest one leads to fewer junctions than this. Counting them
+ * takes most of the time of a small matrix, so the Dijkstra search counts fewer than Valhalla's default.
  */
 const DEFAULT_REACHABILITY = 50;
 const DIJKSTRA_REACHABILITY = 10;
 
-function createMatrixActor(archivePath, algorithm, minimumReachability) {
-  return createActor(archivePath, (config) => {
-    config.loki.service_defaults.minimum_reachability = minimumReachability;
-    config.loki.service_defaults.search_cutoff = MAX_ROAD_OFFSET_METERS;
-    config.service_limits.auto.max_matrix_distance = DRIVING_MATRIX_LIMIT_METERS;
-    config.thor.source_to_target_algorithm = algorithm;
-    // The second pass allows destination-only and private roads in the middle of a route.
-    config.thor.costmatrix.allow_second_pass = true;
-  });
+/** 170: the target is on another land mass. 430: its search took too many steps. Other errors are faults. */
+const TARGET_ERROR_CODES = [170, 430];
+
+function adjustCommonConfig(config) {
+  config.loki.service_defaults.search_cutoff = MAX_ROAD_OFFSET_METERS;
+  // Search limits derive from this value. An origin whose nearest road is disconnected starts with up to 12 hours
+  // of cost, which is beyond the limit that the default of 400 km gives.
+  config.service_limits.auto.max_matrix_distance = 1_000_000;
+}
+
+function adjustDijkstraConfig(config) {
+  adjustCommonConfig(config);
+  config.thor.source_to_target_algorithm = 'timedistancematrix';
+  config.loki.service_defaults.minimum_reachability = DIJKSTRA_REACHABILITY;
+  // Every call clears a priority queue whose size is proportional to this value (default 200 km).
+  config.service_limits.pedestrian.max_matrix_distance = 80_000;
+}
+
+function adjustBidirectionalConfig(config) {
+  adjustCommonConfig(config);
+  config.thor.source_to_target_algorithm = 'costmatrix';
+  // The second pass allows destination-only and private roads in the middle of a route.
+  config.thor.costmatrix.allow_second_pass = true;
 }
 
 function toLocation({ lat, lng, searchCutoffMeters }) {
   return { lat, lon: lng, search_cutoff: searchCutoffMeters };
 }
 
-/**
- * Valhalla rejects a whole matrix for one bad target (for example code 170, on another land mass), so a
- * rejected matrix is halved until that target is alone.
- */
+/** The distance to the farthest of the `edges` that `locate` offers for `point`, or null if it offers none. */
+function getRoadOffsetMeters(point, edges) {
+  const offsets = edges.map((edge) =>
+    getStraightLineMeters(point, { lat: edge.correlated_lat, lng: edge.correlated_lon }),
+  );
+  return offsets.length > 0 ? Math.max(...offsets) : null;
+}
+
+/** Valhalla rejects a whole matrix for one bad target, so such a matrix is halved until that target is alone. */
 async function requestMatrix(actor, options, targets) {
   try {
     const matrix = await actor.matrix({ ...options, targets: targets.map(toLocation) });
@@ -44,7 +57,7 @@ async function requestMatrix(actor, options, targets) {
       time === null ? null : { meters: distance * 1000, seconds: time },
     );
   } catch (error) {
-    if (error.name !== 'ValhallaError') {
+    if (!TARGET_ERROR_CODES.includes(error.code)) {
       throw error;
     }
     if (targets.length === 1) {
@@ -63,8 +76,8 @@ async function requestMatrix(actor, options, targets) {
  * `searchCutoffMeters` to narrow the search for its road. Every result has one entry per point, in order.
  */
 function createEngine(archivePath) {
-  const dijkstraActor = createMatrixActor(archivePath, 'timedistancematrix', DIJKSTRA_REACHABILITY);
-  const bidirectionalActor = createMatrixActor(archivePath, 'costmatrix', DEFAULT_REACHABILITY);
+  const dijkstraActor = createActor(archivePath, adjustDijkstraConfig);
+  const bidirectionalActor = createActor(archivePath, adjustBidirectionalConfig);
 
   /**
    * The distance from each point to its nearest road, or null if it has none. With `mustBeConnected`, to the
@@ -76,12 +89,7 @@ function createEngine(archivePath) {
       minimum_reachability: mustBeConnected ? DEFAULT_REACHABILITY : 0,
     }));
     const results = await dijkstraActor.locate({ costing, locations });
-    return results.map(({ edges }, index) => {
-      const offsets = edges.map((edge) =>
-        getStraightLineMeters(points[index], { lat: edge.correlated_lat, lng: edge.correlated_lon }),
-      );
-      return offsets.length > 0 ? Math.max(...offsets) : null;
-    });
+    return results.map(({ edges }, index) => getRoadOffsetMeters(points[index], edges));
   }
 
   function searchDijkstra({ costing, origin, targets, pathLimitMeters }) {
@@ -100,4 +108,4 @@ function createEngine(archivePath) {
   return { measureRoadOffsets, searchDijkstra, searchBidirectional };
 }
 
-module.exports = { createEngine };
+module.exports = { MAX_ROAD_OFFSET_METERS, createEngine, getRoadOffsetMeters };

@@ -28,7 +28,7 @@ const TRAVEL_MODES = {
     maxStraightLineMeters: 50_000,
     minDijkstraTargetCount: 1,
     getDijkstraRadius: () => 25_000,
-    getDijkstraPathLimits: (farthestMeters) => [1.5 * farthestMeters + 20_000],
+    getDijkstraPathLimits: (farthestMeters) => [Math.min(3 * farthestMeters + 20_000, 75_000)],
     needsUTurns: false,
   },
 };

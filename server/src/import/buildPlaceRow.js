@@ -10,13 +10,15 @@ const AREA_KEYS = ['addr:postcode', 'addr:suburb', 'addr:city', 'addr:state'];
 /** A name of initials, such as "H&M", is also indexed as one word. */
 const INITIALS = /^\p{L}{1,2}( \p{L}){1,4}$/u;
 
+const MUNICIPALITY_ADMIN_LEVEL = 8;
+
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-function listNameSpellings(tags) {
+function listNameSpellings(name, tags) {
   const otherNames = Object.keys(tags)
     .filter((key) => NAME_KEY.test(key))
     .flatMap((key) => tags[key].split(';'));
-  const spellings = listSpellings([tags.name ?? tags.operator, ...otherNames].filter(Boolean));
+  const spellings = listSpellings([name, ...otherNames].filter(Boolean));
   const initials = spellings.filter((words) => INITIALS.test(words.join(' ')));
   return [...spellings, ...initials.map((words) => [words.join('')])];
 }
@@ -27,7 +29,7 @@ function getAddressParts({ kind, tags, has_address: hasAddress, nearest_street: 
     houseNumber: hasAddress ? tags['addr:housenumber'] : undefined,
     road: kind === 'street' ? tags.name : (tags['addr:street'] ?? tags['addr:place'] ?? nearestStreet),
     postcode: tags['addr:postcode'],
-    city: tags['addr:city'] ?? (kind === 'area' && city === tags.name ? undefined : city),
+    city: tags['addr:city'] ?? city,
     state: tags['addr:state'],
   };
 }
@@ -39,6 +41,14 @@ function describeUnnamedPlace({ tags, categoryIds, parts: { houseNumber, road },
     : formatAddress({ houseNumber, road }, countryCode);
 }
 
+/** The address of a settlement or boundary, and of a place with no street or city. */
+function describeSurroundings({ tags, city, state }, countryCode) {
+  const isLargerThanCity = Number(tags.admin_level) < MUNICIPALITY_ADMIN_LEVEL;
+  return [...new Set([!isLargerThanCity && city, state, countryCode && countryNames.of(countryCode)])]
+    .filter((areaName) => areaName && areaName !== tags.name)
+    .join(', ');
+}
+
 /** Turns a row of `located_features` into a row of `places`. */
 function buildPlaceRow(feature) {
   const { id, source_ref, kind, tags, lat, lng, prominence, area_names: areaNames } = feature;
@@ -48,7 +58,7 @@ function buildPlaceRow(feature) {
   const name = tags.name ?? describeUnnamedPlace({ tags, categoryIds, parts, countryCode });
 
   const words = {
-    names: listNameSpellings(tags),
+    names: listNameSpellings(tags.name ?? (categoryIds.length > 0 && tags.operator && name), tags),
     categories: categoryIds.map(toCategoryWord),
     houseNumber: splitWords(parts.houseNumber ?? ''),
     streets: kind === 'street' || !parts.road ? [] : listSpellings([parts.road]),
@@ -62,7 +72,8 @@ function buildPlaceRow(feature) {
     source_ref,
     name,
     name_key: splitWords(name).join(' '),
-    address: formatAddress(parts, countryCode) || (countryCode ? countryNames.of(countryCode) : ''),
+    address:
+      (kind !== 'area' && formatAddress(parts, countryCode)) || describeSurroundings(feature, countryCode),
     lat,
     lng,
     prominence,

@@ -1,16 +1,16 @@
 const { matchCategories } = require('./matchCategories');
 
 /**
- * By `place` tag. `prominence` divides a place's distance in the ranking. Within `radiusMeters`, a place takes
- * the name of the nearest settlement of each `tier`; `cityRank` orders the tiers for use as its city.
+ * By `place` tag. `prominence` divides a place's distance in the ranking. In each tier, a place belongs to the
+ * settlement that is nearest relative to `radiusMeters`. The area with the lowest `cityRank` is its city.
  */
 const SETTLEMENTS = {
-  city: { prominence: 500, tier: 'city', radiusMeters: 12_000, cityRank: 2 },
-  town: { prominence: 50, tier: 'town', radiusMeters: 5000, cityRank: 2 },
-  village: { prominence: 10, tier: 'town', radiusMeters: 2500, cityRank: 2 },
-  hamlet: { prominence: 2, tier: 'district', radiusMeters: 700 },
-  suburb: { prominence: 5, tier: 'district', radiusMeters: 2000 },
-  neighbourhood: { prominence: 2, tier: 'district', radiusMeters: 800 },
+  city: { prominence: 500, tiers: ['city', 'town'], radiusMeters: 12_000, cityRank: 2 },
+  town: { prominence: 50, tiers: ['town'], radiusMeters: 5000, cityRank: 2 },
+  village: { prominence: 10, tiers: ['town'], radiusMeters: 2500, cityRank: 2 },
+  hamlet: { prominence: 2, tiers: ['district'], radiusMeters: 700 },
+  suburb: { prominence: 5, tiers: ['district'], radiusMeters: 2000 },
+  neighbourhood: { prominence: 2, tiers: ['district'], radiusMeters: 800 },
 };
 /** By `admin_level`; level 8 is the municipality in most countries. */
 const BOUNDARY_CITY_RANKS = { 8: 1, 7: 3, 6: 4 };
@@ -20,16 +20,8 @@ const COUNTRY_ADMIN_LEVEL = '2';
 const UNNAMED_CATEGORY_ID =
   /^(shop|healthcare|amenity\/(?!bench|waste|parking_|bicycle_parking|shelter|hunting_stand|vending_machine|grit_bin|clock|letter_box|trolley_bay|loading_dock|lounger)|leisure\/(playground|park|dog_park|fitness_centre|sports_centre)$|tourism\/(hotel|museum|viewpoint|camp_site|picnic_site)$)/;
 /** Named lines with these keys, such as tracks and cables, are not destinations. */
-const IGNORED_LINE_KEYS = ['railway', 'power', 'boundary', 'route', 'barrier'];
-const UNBUILT_HIGHWAYS = [
-  'proposed',
-  'construction',
-  'platform',
-  'bus_stop',
-  'services',
-  'rest_area',
-  'elevator',
-];
+const IGNORED_LINE_KEYS = ['highway', 'public_transport', 'railway', 'power', 'boundary', 'route', 'barrier'];
+const NON_STREET_HIGHWAYS = ['proposed', 'platform', 'bus_stop', 'services', 'rest_area', 'elevator'];
 
 function hasAddress(tags) {
   return Boolean(tags['addr:housenumber'] && (tags['addr:street'] ?? tags['addr:place']));
@@ -41,7 +33,7 @@ function isClosed({ coordinates }) {
 
 /** osmium exports a closed way both as a line and as a polygon; one of the two is kept. */
 function getKind(tags, geometry) {
-  const isStreet = tags.highway && !UNBUILT_HIGHWAYS.includes(tags.highway) && geometry.type !== 'Point';
+  const isStreet = tags.highway && !NON_STREET_HIGHWAYS.includes(tags.highway) && geometry.type !== 'Point';
   if (isStreet) {
     const isLine = geometry.type === 'LineString';
     return tags.name && (isLine || tags.area === 'yes' || tags['@type'] === 'relation') ? 'street' : null;
@@ -69,7 +61,7 @@ function describeArea(tags) {
   const level = tags.admin_level;
   return level === COUNTRY_ADMIN_LEVEL
     ? {}
-    : { tier: `level ${level}`, cityRank: BOUNDARY_CITY_RANKS[level] };
+    : { tiers: [`level ${level}`], cityRank: BOUNDARY_CITY_RANKS[level] };
 }
 
 function getProminence(tags) {
@@ -95,7 +87,7 @@ function classifyFeature({ properties, geometry }) {
     kind,
     has_address: kind === 'place' && hasAddress(tags),
     prominence: kind === 'street' || kind === 'line' ? 1 : getProminence(tags),
-    tier: area.tier,
+    tiers: area.tiers && JSON.stringify(area.tiers),
     radius_meters: area.radiusMeters,
     city_rank: area.cityRank,
     tags: JSON.stringify(tags),

@@ -90,6 +90,10 @@ function listMeanings(keys, keyMatch) {
  * @returns {Array<{word: string, matches: string[]}>} `matches` says how the phrase and the category matched.
  */
 function findCategories(words, { allowPrefix, allowTypo }) {
+  if (words.at(-1) === 's') {
+    // "Restaurant S" is the start of a name, not "restaurants".
+    return [];
+  }
   const typedKey = words.join('');
   if (MEANINGS.has(typedKey)) {
     return listMeanings([typedKey], 'exact');

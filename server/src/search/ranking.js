@@ -109,9 +109,8 @@ function getDistanceCost(terms, { distanceMeters, prominence, title, words }) {
 }
 
 /**
- * A name that several places have in full is a chain, unless it is a word such as "Bistro".
- * A place of the same category whose name starts with it
- * ("Greenleaf Express") is a branch too, and competes on distance alone.
+ * A name that several places have in full is a chain, unless it is a word such as "Bistro". A place of the
+ * same category whose name starts with it ("Greenleaf Express") is a branch too, and competes on distance alone.
  */
 function promoteBranches(terms, places) {
   const isGenericName = terms.every(({ alternatives }) =>

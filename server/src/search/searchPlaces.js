@@ -1,6 +1,6 @@
 const { correctTerms, resolveTerms } = require('./alternatives');
 const { findCandidates } = require('./candidates');
-const { removeDuplicates } = require('./duplicates');
+const { takeDistinctPlaces } = require('./duplicates');
 const { parseQuery } = require('./parseQuery');
 const { rankPlaces } = require('./ranking');
 
@@ -10,6 +10,9 @@ const GOOD_MATCH_METERS = 50_000;
 const GOOD_TERM_COST = 0.3;
 /** Allows the street and number too, as in "Ferry Café, 2 Eastbank Road". */
 const GOOD_TERM_COST_AFTER_WHOLE_NAME = 0.45;
+
+/** Allows one typo in four letters and no more, so that nonsense is not corrected into a match. */
+const MAX_COST_PER_LETTER = 0.14;
 
 function isWholeTitle({ coverage }) {
   return coverage === 1;
@@ -21,6 +24,13 @@ function isGoodMatch(place) {
   return (
     Math.max(...place.termCosts) <= (isWholeName ? GOOD_TERM_COST_AFTER_WHOLE_NAME : GOOD_TERM_COST) &&
     place.distanceMeters / place.prominence <= GOOD_MATCH_METERS
+  );
+}
+
+function rankPlausiblePlaces(terms, candidates) {
+  const letterCount = [...new Set(terms.map(({ word }) => word))].join('').length;
+  return rankPlaces(terms, candidates).filter(
+    ({ termCosts }) => termCosts.reduce((sum, cost) => sum + cost) <= letterCount * MAX_COST_PER_LETTER,
   );
 }
 
@@ -43,7 +53,10 @@ async function searchLeadingTerms(database, terms, bias) {
     const { role, startsSegment } = terms[count];
     if (role === 'required' || startsSegment) {
       const leadingTerms = terms.slice(0, count);
-      const places = rankPlaces(leadingTerms, await findByRequiredTerms(database, leadingTerms, bias));
+      const places = rankPlausiblePlaces(
+        leadingTerms,
+        await findByRequiredTerms(database, leadingTerms, bias),
+      );
       if (places.some(isWholeTitle)) {
         return places;
       }
@@ -78,7 +91,7 @@ async function searchTerms(database, typedTerms, bias) {
   if (terms.some(({ role }) => role !== 'required')) {
     candidates.push(...(await findByRequiredTerms(database, terms, bias)));
   }
-  const places = rankPlaces(terms, candidates);
+  const places = rankPlausiblePlaces(terms, candidates);
   if (hasCompleteMatch || places.some(isWholeTitle)) {
     return places;
   }
@@ -93,9 +106,13 @@ async function searchTerms(database, typedTerms, bias) {
  */
 async function searchPlaces(database, query, bias) {
   const places = await searchTerms(database, parseQuery(query), bias);
-  return removeDuplicates(places)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ name, address, lat, lng, sourceRef }) => ({ name, address, lat, lng, sourceRef }));
+  return takeDistinctPlaces(places, MAX_RESULT_COUNT).map(({ name, address, lat, lng, sourceRef }) => ({
+    name,
+    address,
+    lat,
+    lng,
+    sourceRef,
+  }));
 }
 
 module.exports = { searchPlaces };

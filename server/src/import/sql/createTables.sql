@@ -15,7 +15,7 @@ CREATE TEMPORARY TABLE features (
   kind text NOT NULL,
   has_address boolean NOT NULL,
   prominence real NOT NULL,
-  tier text,
+  tiers jsonb,
   radius_meters real,
   city_rank integer,
   tags jsonb NOT NULL,

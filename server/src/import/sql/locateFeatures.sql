@@ -11,15 +11,17 @@ SELECT
   radius_meters,
   ST_Centroid(shape) AS centre,
   piece
-FROM features, ST_Subdivide(
-  CASE ST_Dimension(shape) WHEN 0 THEN ST_Buffer(shape::geography, radius_meters, 4)::geometry ELSE ST_MakeValid(shape) END, 64
-) AS piece
-WHERE tier IS NOT NULL;
+FROM features, jsonb_array_elements_text(tiers) AS tier, ST_Subdivide(
+  CASE ST_Dimension(shape)
+    WHEN 0 THEN ST_Buffer(shape::geography, radius_meters, 4)::geometry
+    ELSE ST_MakeValid(shape)
+  END, 64
+) AS piece;
 CREATE INDEX ON areas USING gist (piece);
 ANALYZE areas;
 
 CREATE TEMPORARY TABLE feature_points ON COMMIT DROP AS
-SELECT id, source_ref, kind, has_address, prominence, tags, shape, point, city, area_names
+SELECT id, source_ref, kind, has_address, prominence, tags, shape, point, city, state, area_names
 FROM features,
   LATERAL (
     SELECT CASE WHEN ST_Dimension(shape) = 2 AND ST_Intersects(shape, ST_Centroid(shape))
@@ -29,6 +31,7 @@ FROM features,
   LATERAL (
     SELECT
       (array_agg(name ORDER BY city_rank, relative_distance) FILTER (WHERE city_rank IS NOT NULL))[1] AS city,
+      min(name) FILTER (WHERE tier = 'level 4') AS state,
       coalesce(array_agg(all_names), '{}') AS area_names
     FROM (
       SELECT DISTINCT ON (tier) *, (centre <-> point) / radius_meters AS relative_distance
@@ -59,20 +62,27 @@ CREATE TABLE map_import.address_outlines AS
 SELECT id AS place_id, shape::geography AS outline FROM features WHERE has_address;
 CREATE INDEX ON map_import.address_outlines USING gist (outline);
 
--- Each postcode becomes a place at the middle of its addresses.
+-- Postcodes, and streets that occur only in addresses, become places at their most central address.
 INSERT INTO feature_points (id, source_ref, kind, has_address, prominence, tags, point, city, area_names)
 SELECT
-  -row_number() OVER (), concat_ws('/', 'postcode', postcode, city), 'postcode', false, 2,
-  jsonb_build_object('name', postcode), ST_Centroid(ST_Collect(point)), city, array_remove(ARRAY[city], NULL)
+  -row_number() OVER (), concat_ws('/', kind, name, city), kind, false, prominence,
+  jsonb_build_object('name', name), point, city, array_remove(ARRAY[city], NULL)
 FROM (
-  SELECT tags ->> 'addr:postcode' AS postcode, coalesce(tags ->> 'addr:city', city) AS city, point
-  FROM feature_points WHERE tags ? 'addr:postcode'
-) AS addresses
-GROUP BY postcode, city;
+  SELECT part.*, coalesce(tags ->> 'addr:city', city) AS city,
+    ST_ClosestPoint(ST_Collect(point), ST_Centroid(ST_Collect(point))) AS point
+  FROM feature_points, LATERAL (
+    VALUES ('postcode', tags ->> 'addr:postcode', 2), ('street', tags ->> 'addr:street', 1)
+  ) AS part (kind, name, prominence)
+  WHERE part.name IS NOT NULL
+  GROUP BY 1, 2, 3, 4
+) AS parts
+WHERE NOT EXISTS (
+  SELECT FROM segments WHERE segments.name = parts.name AND ST_DWithin(segments.shape, parts.point, 0.02)
+);
 
 -- In geohash order, so that the places of one grid cell share disk pages.
 DECLARE located_features NO SCROLL CURSOR FOR
-SELECT id, source_ref, kind, has_address, prominence, tags, city, area_names,
+SELECT id, source_ref, kind, has_address, prominence, tags, city, state, area_names,
   round(ST_Y(point)::numeric, 7)::float8 AS lat, round(ST_X(point)::numeric, 7)::float8 AS lng,
   CASE WHEN kind = 'place' AND NOT tags ?| ARRAY['addr:street', 'addr:place', 'place'] THEN (
     SELECT name FROM map_import.street_lines

@@ -12,8 +12,10 @@ function startApp() {
   registerRootComponent(() => <App services={services} />);
 }
 
-if (isPhoneWindow()) {
-  startApp();
-} else {
-  registerRootComponent(PhoneFrame);
+try {
+  if (isPhoneWindow()) startApp();
+  else registerRootComponent(PhoneFrame);
+} catch (error) {
+  // Expo has no error overlay before the first render, so the page would stay blank.
+  document.body.innerText = error.message;
 }

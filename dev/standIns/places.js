@@ -8,12 +8,12 @@ const MAX_POINT_COUNT = 24;
 
 // Name, street address, latitude, longitude and further words that find the place.
 const PLACE_ROWS = [
-  ['Juniper Coffee', '48 Market Street', 45.52597, -122.6677, 'coffee cafe'],
+  ['Juniper Coffee', '48 Market Street', 45.52887, -122.67135, 'coffee cafe'],
   ['Blue Kettle Café', '7 Orchard Row', 45.51963, -122.69009, 'coffee cafe'],
   ['Daybreak Roasters', '310 Union Avenue', 45.53034, -122.69439, 'coffee cafe'],
   ['Coffee on Mill', '502 Mill Road', 45.49818, -122.69309, 'coffee cafe'],
   ['Harbor Espresso', '11 Harbor Square', 45.55692, -122.65296, 'coffee cafe'],
-  ['Corner Pharmacy', '212 Alder Street', 45.52625, -122.6786, 'chemist drugstore'],
+  ['Corner Pharmacy', '212 Alder Street', 45.51995, -122.6786, 'chemist drugstore'],
   ['Post Office', '901 Union Avenue', 45.53306, -122.68645, 'mail parcel'],
   ['Gym', '17 Foundry Lane', 45.51056, -122.65517, 'fitness'],
   ['Hardware Store', '530 Mill Road', 45.5004, -122.69754, 'tools shop'],

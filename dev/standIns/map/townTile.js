@@ -65,6 +65,6 @@ export const TOWN_PATHS = {
     buildGridLines(BLOCK_INDEXES.filter((index) => index % BLOCKS_PER_AVENUE === 1)),
   ),
   // Both curves end one tile away with their starting direction, so that neighbouring tiles join smoothly.
-  river: buildRepeatedPath([{ x: 285, y: 0, commands: 'c-50 130 -170 190 -150 370s252 260 150 526' }]),
+  river: buildRepeatedPath([{ x: 175, y: 0, commands: 'c-50 130 -170 190 -150 370s252 260 150 526' }]),
   highway: buildRepeatedPath([{ x: 0, y: 84, commands: 'c150 -20 260 90 448 90s298 -70 448 -90' }]),
 };

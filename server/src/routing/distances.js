@@ -4,9 +4,6 @@
 const getStraightLineMeters = require('haversine-distance');
 const { TRAVEL_MODES } = require('./travelModes');
 
-/** Valhalla throws at the North Pole, and searches slowly near both poles. No road lies beyond this latitude. */
-const MAX_LATITUDE = 89;
-
 /**
  * Valhalla tests the connectivity of every road that it considers for a target. Limiting it to roads at most this
  * much farther than the nearest one removes most of that work.
@@ -17,13 +14,7 @@ const WALKING_METERS_PER_SECOND = 1.4;
 
 /** The points that have a road in range, each with the distance to it as `roadOffsetMeters`. */
 async function selectPointsWithRoad(engine, travelMode, points) {
-  const candidates = points.filter(
-    (point) =>
-      point.straightLineMeters <= travelMode.maxStraightLineMeters && Math.abs(point.lat) <= MAX_LATITUDE,
-  );
-  if (candidates.length === 0) {
-    return [];
-  }
+  const candidates = points.filter((point) => point.straightLineMeters <= travelMode.maxStraightLineMeters);
   const offsets = await engine.measureRoadOffsets({
     costing: travelMode.costing,
     points: candidates,
@@ -68,8 +59,8 @@ async function routeWithDijkstra({ engine, travelMode, origin }, nearbyTargets) 
 }
 
 /**
- * The nearby targets that bidirectional search would not reach either, because it would start and end on the
- * same roads. Proving that with a search takes several times longer.
+ * The unrouted nearby targets for which bidirectional search would start and end on the same roads as Dijkstra
+ * search did. It could only find a route beyond the path limit, and takes several times longer to find none.
  */
 async function selectUnreachable({ engine, travelMode, origin }, nearbyTargets) {
   const targets = selectUnrouted(nearbyTargets);

@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 
-import { compareDistances } from '../comparison';
-import { formatAddress, formatCount } from '../formatting';
-import { getRowContent } from '../rowContent';
+import { formatCount } from '../formatting';
+import { buildRows } from './buildRows';
 import { buildFileName } from './fileName';
-import { FONTS, getFirstPageRowsHeight, getLaterPageRowsHeight, getPageGeometry, LENGTHS } from './geometry';
+import { FONTS, getFirstPageRowsHeight, getLaterPageRowsHeight, getPageGeometry } from './geometry';
 import { getPageSize } from './pageSize';
 import { paginateRows } from './paginateRows';
 import { renderHtml } from './renderHtml';
@@ -18,26 +17,6 @@ function describeDistances({ mode, origin }, distancesById) {
   const hasStraightLine = [...distancesById.values()].some(({ kind }) => kind === 'straight');
   const parts = [MODE_LABELS[mode], `From ${origin.name ?? 'my location'}`];
   return (hasStraightLine ? [...parts, '≈ marks a straight-line distance'] : parts).join(' · ');
-}
-
-function getDistanceLines({ distanceText, travelText, badge }) {
-  const lines = [distanceText, travelText, badge].filter(Boolean);
-  return lines.length > 0 ? lines : ['–'];
-}
-
-function buildRows(locations, distancesById, unit, columnWidths) {
-  const comparison = compareDistances(distancesById);
-  const wrapCell = (text, columnWidth, font) => wrapText(text, columnWidth - 2 * LENGTHS.cellPaddingX, font);
-  return locations.map((location, index) => ({
-    number: index + 1,
-    color: location.color,
-    cells: {
-      name: wrapCell(location.name, columnWidths.name, FONTS.name),
-      address: wrapCell(formatAddress(location), columnWidths.address, FONTS.cell),
-      distance: getDistanceLines(getRowContent(distancesById.get(location.id), comparison, unit, false)),
-      notes: wrapCell(location.notes, columnWidths.notes, FONTS.cell),
-    },
-  }));
 }
 
 /**

@@ -5,9 +5,9 @@ const PIXELS_PER_POINT = 4 / 3;
 const PAGE_HEIGHT_TOLERANCE = 6;
 
 const NUMBER_COLUMN_WIDTH = 50;
-const DISTANCE_COLUMN_WIDTH = 104;
-const NAME_COLUMN_SHARE = 0.3;
-const ADDRESS_COLUMN_SHARE = 0.32;
+const DISTANCE_COLUMN_WIDTH = 100;
+const NAME_COLUMN_SHARE = 0.31;
+const ADDRESS_COLUMN_SHARE = 0.35;
 
 /** Width divided by height, of the preview on screen and of its snapshot on the page. */
 export const MAP_ASPECT_RATIO = 3 / 2;

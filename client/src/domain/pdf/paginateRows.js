@@ -1,7 +1,5 @@
 import { FONTS, LENGTHS } from './geometry';
 
-// A row is `{number, color, cells, isContinued}`, and `cells` holds the lines of each column by its name.
-
 const ROW_PADDING = 2 * LENGTHS.cellPaddingY;
 const MAX_UNSPLIT_LINE_COUNT = 8;
 const MIN_LINE_COUNT_BEFORE_SPLIT = 4;
@@ -16,8 +14,8 @@ function sliceRow(row, startIndex, endIndex) {
 }
 
 /**
- * Distributes `rows` over pages and returns the rows of each. A short row that does not fit moves to the next page
- * whole; a tall one fills the page and continues on the next.
+ * Distributes the `rows` of `buildRows` over pages and returns the rows of each. A short row that does not fit moves
+ * to the next page whole; a tall one fills the page and continues on the next, marked `isContinued`.
  */
 export function paginateRows(rows, firstPageHeight, laterPageHeight) {
   const pages = [[]];

@@ -13,15 +13,23 @@ function renderLines(lines) {
   return lines.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
 }
 
-function renderRow({ number, color, cells, isContinued }) {
-  const name =
-    isContinued && cells.name.length === 0 ? '<p class="continued">continued</p>' : renderLines(cells.name);
-  return `<tr>
-    <td class="number"><div class="marker" style="background: ${escapeHtml(color)}">${number}</div></td>
-    <td class="name" dir="auto">${name}</td>
-    <td class="address" dir="auto">${renderLines(cells.address)}</td>
-    <td class="distance">${renderLines(cells.distance)}</td>
-    <td class="notes" dir="auto">${renderLines(cells.notes)}</td>
+function renderLocationCells({ cells }) {
+  return Object.entries(cells)
+    .map(([name, lines]) => `<td class="${name}" dir="auto">${renderLines(lines)}</td>`)
+    .join('');
+}
+
+function renderNotesCells({ cells, isContinued }) {
+  return `<td class="label">${isContinued ? 'Notes, continued' : 'Notes'}</td>
+    <td colspan="3" dir="auto">${renderLines(cells.notes)}</td>`;
+}
+
+function renderRow(row, rowIndex) {
+  const isLocation = row.kind === 'location';
+  const marker = `<div class="marker" style="background: ${escapeHtml(row.color)}">${row.number}</div>`;
+  return `<tr class="${row.number % 2 === 0 ? 'even' : 'odd'}">
+    <td class="number">${isLocation || rowIndex === 0 ? marker : ''}</td>
+    ${isLocation ? renderLocationCells(row) : renderNotesCells(row)}
   </tr>`;
 }
 

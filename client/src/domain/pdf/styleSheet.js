@@ -6,9 +6,9 @@ function formatFont({ size, lineHeight, isBold }) {
 }
 
 /**
- * Returns the document's CSS. Rows have stripes and no borders, which would add to the heights that
- * pagination computes. Text arrives broken into lines; if a font is wider than estimated, it wraps again and its
- * page grows onto another sheet, so nothing is clipped.
+ * Returns the document's CSS. Rows have stripes instead of borders, which would add to the heights that pagination
+ * computes. Text arrives broken into lines; if a font is wider than estimated, a line wraps again and its page grows
+ * onto another sheet, so nothing is clipped.
  */
 export function buildStyleSheet(pageSize, geometry, colors) {
   const { margin, footerHeight, titleGap, sectionGap, cellPaddingX, cellPaddingY } = LENGTHS;
@@ -41,19 +41,17 @@ export function buildStyleSheet(pageSize, geometry, colors) {
     table { width: 100%; table-layout: fixed; border-spacing: 0; font: inherit; }
     ${columnRules.join('\n')}
     th { height: ${LENGTHS.tableHeaderHeight}px; padding: 0 ${cellPaddingX}px; text-align: left;
-      color: ${colors.onPrimary}; background: ${colors.primary}; }
-    th:first-child { border-radius: 8px 0 0 8px; }
-    th:last-child { border-radius: 0 8px 8px 0; }
+      color: ${colors.primary}; border-bottom: 2px solid; }
     td { padding: ${cellPaddingY}px ${cellPaddingX}px; vertical-align: top; }
-    tbody tr:nth-child(even) { background: ${colors.background}; }
+    tr.even { background: ${colors.background}; }
     th.number, td.number { text-align: center; }
     th.distance, td.distance { text-align: right; }
     td.name { ${formatFont(FONTS.name)}; }
-    td.address, td.distance { color: ${colors.textMuted}; }
-    td.distance p:first-child { color: ${colors.text}; font-weight: 700; }
+    td.address { color: ${colors.textMuted}; }
+    td.distance { font-weight: 700; white-space: nowrap; }
     td p { min-height: ${FONTS.cell.lineHeight}px; }
     td.notes, th.notes { padding-left: ${2 * cellPaddingX}px; padding-right: 0; }
-    .continued { color: ${colors.textMuted}; font-style: italic; font-weight: 400; }
+    td.label { color: ${colors.textMuted}; font-style: italic; }
     .marker { width: fit-content; min-width: 23px; margin: -3px auto; padding: 3px 4px; border-radius: 12px;
       color: ${colors.onPrimary}; font-size: 11px; font-weight: 700; white-space: nowrap; }
   `;

@@ -20,7 +20,7 @@ export function EmptyGroupNotice({ groupId }) {
       <EmptyState
         icon="map-outline"
         title="Nothing to export yet"
-        message="Add a location to this group, or choose another group."
+        message="Add a location, or choose another group."
       >
         <Button label="Go to the map" variant="outlined" onPress={openGroupOnMap} />
       </EmptyState>

@@ -43,7 +43,8 @@ function describeUnnamedPlace({ tags, categoryIds, parts: { houseNumber, road },
 
 /** The address of a settlement or boundary, and of a place with no street or city. */
 function describeSurroundings({ tags, city, state }, countryCode) {
-  const isLargerThanCity = Number(tags.admin_level) < MUNICIPALITY_ADMIN_LEVEL;
+  const isLargerThanCity =
+    Number(tags.admin_level) < MUNICIPALITY_ADMIN_LEVEL || ['country', 'state'].includes(tags.place);
   return [...new Set([!isLargerThanCity && city, state, countryCode && countryNames.of(countryCode)])]
     .filter((areaName) => areaName && areaName !== tags.name)
     .join(', ');

@@ -4,7 +4,9 @@ const { matchCategories } = require('./matchCategories');
  * By `place` tag. `prominence` divides a place's distance in the ranking. In each tier, a place belongs to the
  * settlement that is nearest relative to `radiusMeters`. The area with the lowest `cityRank` is its city.
  */
-const SETTLEMENTS = {
+const PLACE_TYPES = {
+  country: { prominence: 500 },
+  state: { prominence: 500 },
   city: { prominence: 500, tiers: ['city', 'town'], radiusMeters: 12_000, cityRank: 2 },
   town: { prominence: 50, tiers: ['town'], radiusMeters: 5000, cityRank: 2 },
   village: { prominence: 10, tiers: ['town'], radiusMeters: 2500, cityRank: 2 },
@@ -42,7 +44,7 @@ function getKind(tags, geometry) {
     const isIgnored = isClosed(geometry) || IGNORED_LINE_KEYS.some((key) => key in tags);
     return tags.name && !isIgnored ? 'line' : null;
   }
-  if (tags.name && (tags.place in SETTLEMENTS || tags.boundary === 'administrative')) {
+  if (tags.name && (Object.hasOwn(PLACE_TYPES, tags.place) || tags.boundary === 'administrative')) {
     return 'area';
   }
   const isPublic = !['private', 'no'].includes(tags.access);
@@ -56,7 +58,7 @@ function hasUnnamedCategory(tags) {
 
 function describeArea(tags) {
   if (tags.boundary !== 'administrative') {
-    return SETTLEMENTS[tags.place];
+    return PLACE_TYPES[tags.place];
   }
   const level = tags.admin_level;
   return level === COUNTRY_ADMIN_LEVEL
@@ -65,11 +67,11 @@ function describeArea(tags) {
 }
 
 function getProminence(tags) {
-  if (tags.place in SETTLEMENTS) {
-    return SETTLEMENTS[tags.place].prominence;
+  if (Object.hasOwn(PLACE_TYPES, tags.place)) {
+    return PLACE_TYPES[tags.place].prominence;
   }
-  if (tags.iata || ['country', 'state'].includes(tags.place)) {
-    return SETTLEMENTS.town.prominence;
+  if (tags.iata) {
+    return PLACE_TYPES.town.prominence;
   }
   return tags.boundary === 'administrative' || tags.railway === 'station' ? 2 : 1;
 }

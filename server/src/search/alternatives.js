@@ -11,6 +11,7 @@ const { isNumber } = require('./words');
  * @property {boolean} isPrefix The last of `words` may be unfinished.
  * @property {number} cost Added to the ranking cost of a place that matches.
  * @property {number} [placeCount] An upper bound on the places that match.
+ * @property {string} [rarestWord]
  */
 
 const COSTS = {
@@ -54,16 +55,15 @@ function listJoinedAlternatives(terms, index) {
 
 /** The term split in two ("FiveBelow") or with one letter changed. */
 function listCorrectedAlternatives({ word, isPrefix }) {
-  const splits = Array.from({ length: word.length - 1 }, (_, index) => [
-    word.slice(0, index + 1),
-    word.slice(index + 1),
-  ]);
+  const splits = [...Array(word.length).keys()]
+    .slice(1)
+    .map((index) => [word.slice(0, index), word.slice(index)]);
   return [
-    ...splits.flatMap(([head, tail]) => [
-      ...listLiteralAlternatives({ word: tail, isPrefix: isPrefix && tail.length > 2 }).map((alternative) =>
+    ...splits.flatMap(([head, tail]) =>
+      listLiteralAlternatives({ word: tail, isPrefix: isPrefix && tail.length > 2 }).map((alternative) =>
         createAlternative([head, ...alternative.words], alternative.isPrefix, 'spacing'),
       ),
-    ]),
+    ),
     ...listSingleEdits(word).map((edit) =>
       createAlternative([edit], isPrefix && edit.length >= MIN_TYPO_PREFIX_LENGTH, 'typo'),
     ),
@@ -98,25 +98,33 @@ function listCategoryAlternatives(terms, misspeltTerms) {
   return alternativesByIndex;
 }
 
+/** An upper bound on the places that match a resolved term. */
+function countPlaces({ alternatives }) {
+  return alternatives.reduce((sum, { placeCount }) => sum + placeCount, 0);
+}
+
 /** Returns `terms` with those of `alternativesByIndex` that occur in the imported region. */
 async function attachKnownAlternatives(database, terms, alternativesByIndex) {
   const lookupWords = new Set(alternativesByIndex.flat().flatMap(({ words }) => words));
   const rows = await database.queryRows(VOCABULARY_STATEMENT, [[...lookupWords]]);
   const rowsByPrefix = new Map(rows.map((row) => [row.prefix, row]));
 
-  function countPlaces({ words, isPrefix }) {
-    const counts = words.map((word, index) => {
+  function addCounts(alternative) {
+    const { words, isPrefix } = alternative;
+    const wordCounts = words.map((word, index) => {
       const row = rowsByPrefix.get(word);
-      return (isPrefix && index === words.length - 1 ? row?.prefix_count : row?.word_count) ?? 0;
+      return isPrefix && index === words.length - 1 ? row.prefix_count : row.word_count;
     });
-    return Math.min(...counts);
+    const placeCount = Math.min(...wordCounts);
+    return { ...alternative, placeCount, rarestWord: words[wordCounts.indexOf(placeCount)] };
   }
 
   return terms.map((term, index) => ({
     ...term,
     alternatives: alternativesByIndex[index]
-      .filter((alternative) => countPlaces(alternative) > 0)
-      .map((alternative) => ({ ...alternative, placeCount: countPlaces(alternative) })),
+      .filter(({ words }) => words.every((word) => rowsByPrefix.has(word)))
+      .map(addCounts)
+      .filter(({ placeCount }) => placeCount > 0),
   }));
 }
 
@@ -131,14 +139,18 @@ function resolveTerms(database, terms) {
   return attachKnownAlternatives(database, terms, alternativesByIndex);
 }
 
-/** Adds corrections to the resolved terms that match nothing, or to every word if each matches something. */
-function correctTerms(database, terms) {
+/** The words that match nothing or, if each matches something, the two rarest. */
+function findMisspeltTerms(terms) {
   const wordTerms = terms.filter(({ role }) => role !== 'number');
-  const unknownTerms = wordTerms.filter(({ alternatives }) => alternatives.length === 0);
-  const misspeltTerms = (unknownTerms.length > 0 ? unknownTerms : wordTerms).slice(
-    0,
-    MAX_CORRECTED_TERM_COUNT,
-  );
+  const unknownTerms = wordTerms.filter((term) => countPlaces(term) === 0);
+  return unknownTerms.length > 0
+    ? unknownTerms.slice(0, MAX_CORRECTED_TERM_COUNT)
+    : wordTerms.toSorted((first, second) => countPlaces(first) - countPlaces(second)).slice(0, 2);
+}
+
+/** Adds corrections to resolved terms. */
+function correctTerms(database, terms) {
+  const misspeltTerms = findMisspeltTerms(terms);
   const categoryAlternatives = listCategoryAlternatives(terms, misspeltTerms);
   const alternativesByIndex = terms.map((term, index) => [
     ...term.alternatives,
@@ -148,4 +160,4 @@ function correctTerms(database, terms) {
   return attachKnownAlternatives(database, terms, alternativesByIndex);
 }
 
-module.exports = { correctTerms, resolveTerms };
+module.exports = { correctTerms, countPlaces, resolveTerms };

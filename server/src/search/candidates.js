@@ -1,33 +1,34 @@
-const { FIELDS, GRIDS, PROMINENT_SCOPE, WORLD_SCOPE, listCells } = require('./lexemes');
+const { countPlaces } = require('./alternatives');
+const { FIELDS, PROMINENT_SCOPE, WORLD_SCOPE, listScopesAround } = require('./lexemes');
 
+const SEARCH_RADII_METERS = { near: 4000, middle: 12_000, far: 50_000 };
 /** A search stops widening once it has this many places. */
 const SUFFICIENT_CANDIDATE_COUNT = 10;
 /** With at most this many possible matches, one worldwide lookup is cheaper than widening. */
-const RARE_PLACE_COUNT = 200;
+const RARE_PLACE_COUNT = 1000;
+/** Bounds the work for a common word that has few matches near the bias. */
+const MAX_WORLD_ROW_COUNT = 5000;
 /** A term this many times more frequent than the rarest is cheaper to test on the rows than in the index. */
 const MAX_INDEXED_FREQUENCY_RATIO = 20;
 
 /**
- * $1 one index query per scope; $2 the complete query; $3, $4 the bias; $5 the radius for places that are not
- * prominent; $6 the typed name; $7 the most rows to read per scope.
+ * $1 one index query per scope; $2 the complete query; $3 the typed name; $4, $5 the bias; $6 the radius or
+ * null; $7 the most rows to read per scope or null.
  */
 const CANDIDATES_STATEMENT = {
   name: 'find-candidates',
   text: `
-    SELECT DISTINCT ON (id) * FROM (
-      SELECT place.* FROM unnest($1::tsquery[]) AS scope_query, LATERAL (
-        SELECT id, source_ref AS "sourceRef", name, address, lat, lng, prominence, words, name_key AS "nameKey",
-          map_data.measure_distance(lat, lng, $3, $4) AS "distanceMeters"
-        FROM map_data.places
-        WHERE map_data.add_scopes(lexemes, scopes) @@ scope_query AND lexemes @@ $2::tsquery
-        LIMIT $7
-      ) AS place
-      WHERE $5::float8 IS NULL OR "distanceMeters" <= $5 OR prominence > 1
-      ORDER BY coalesce("distanceMeters", 1) / prominence / CASE "nameKey" WHEN $6 THEN 50 ELSE 1 END
-      LIMIT 40
-    ) AS nearest`,
+    SELECT place.* FROM unnest($1::tsquery[]) AS scope_query, LATERAL (
+      SELECT id, source_ref AS "sourceRef", name, address, lat, lng, prominence, words, name_key AS "nameKey",
+        map_data.measure_distance(lat, lng, $4, $5) AS "distanceMeters"
+      FROM map_data.places
+      WHERE map_data.add_scopes(lexemes, scopes) @@ scope_query AND lexemes @@ $2::tsquery
+      LIMIT $7
+    ) AS place
+    WHERE $6::float8 IS NULL OR "distanceMeters" <= $6
+    ORDER BY coalesce("distanceMeters", 1) / prominence / CASE "nameKey" WHEN $3 THEN 10 ELSE 1 END, id
+    LIMIT 40`,
 };
-const MAX_WORLD_ROW_COUNT = 5000;
 
 function joinQueries(queries, operator) {
   return `(${queries.join(operator)})`;
@@ -61,25 +62,24 @@ function buildQuery(terms, titleTerms, lexemePrefix = '') {
   return titleTerms.length === 1 ? titleQuery : joinQueries([...termQueries, titleQuery], '&');
 }
 
-function countPlaces({ alternatives }) {
-  return alternatives.reduce((sum, { placeCount }) => sum + placeCount, 0);
+/** Of a split word such as "linden strasse", only the rarer part is worth looking up in the index. */
+function keepRarestWords(term) {
+  const alternatives = term.alternatives.map(({ words, isPrefix, rarestWord }) => ({
+    words: [rarestWord],
+    isPrefix: isPrefix && rarestWord === words.at(-1),
+  }));
+  return { ...term, alternatives };
 }
 
-/** From the smallest area to the whole world. */
-function listSearchAreas(bias, placeCount) {
-  const grids = bias && placeCount > RARE_PLACE_COUNT ? GRIDS : [];
-  return [
-    ...grids.map((grid) => ({
-      scopes: [...listCells(grid, bias, grid.radiusMeters), PROMINENT_SCOPE],
-      radiusMeters: grid.radiusMeters,
-      maxRowCount: null,
-    })),
-    {
-      scopes: placeCount > MAX_WORLD_ROW_COUNT ? [WORLD_SCOPE, PROMINENT_SCOPE] : [WORLD_SCOPE],
-      radiusMeters: null,
-      maxRowCount: MAX_WORLD_ROW_COUNT,
-    },
-  ];
+/** Searches ever larger circles around the bias; `queryScopes` runs one lookup. */
+async function findAroundBias(queryScopes, bias) {
+  const queryCircle = (radiusMeters) => queryScopes(listScopesAround(bias, radiusMeters), { radiusMeters });
+  let places = await queryCircle(SEARCH_RADII_METERS.near);
+  // Where the near circle is empty, the middle one rarely has enough.
+  if (places.length > 0 && places.length < SUFFICIENT_CANDIDATE_COUNT) {
+    places = await queryCircle(SEARCH_RADII_METERS.middle);
+  }
+  return places.length < SUFFICIENT_CANDIDATE_COUNT ? queryCircle(SEARCH_RADII_METERS.far) : places;
 }
 
 /**
@@ -93,26 +93,30 @@ async function findCandidates(database, { terms, optionalTerms = [], bias }) {
   }
   const titleTerms = [...terms, ...optionalTerms.filter((term) => countPlaces(term) > 0)];
   const isSelective = (term) => countPlaces(term) <= rarestCount * MAX_INDEXED_FREQUENCY_RATIO;
-  const indexedTerms = terms.filter(isSelective);
-  const indexedTitleTerms = titleTerms.every(isSelective) ? titleTerms : [];
+  const indexedTerms = terms.filter(isSelective).map(keepRarestWords);
+  const indexedTitleTerms = titleTerms.every(isSelective) ? titleTerms.map(keepRarestWords) : [];
 
-  const candidates = [];
-  for (const { scopes, radiusMeters, maxRowCount } of listSearchAreas(bias, rarestCount)) {
-    const rows = await database.queryRows(CANDIDATES_STATEMENT, [
+  function queryScopes(scopes, { radiusMeters, maxRowCount } = {}) {
+    return database.queryRows(CANDIDATES_STATEMENT, [
       scopes.map((scope) => buildQuery(indexedTerms, indexedTitleTerms, `${scope}:`)),
       buildQuery(terms, titleTerms),
+      titleTerms.map(({ word }) => word).join(' '),
       bias?.lat,
       bias?.lng,
       radiusMeters,
-      terms.map(({ word }) => word).join(' '),
       maxRowCount,
     ]);
-    candidates.push(...rows);
-    if (rows.filter((row) => row.distanceMeters <= radiusMeters).length >= SUFFICIENT_CANDIDATE_COUNT) {
-      break;
-    }
   }
-  return candidates;
+
+  if (rarestCount <= RARE_PLACE_COUNT) {
+    return queryScopes([WORLD_SCOPE]);
+  }
+  const places = (
+    await Promise.all([bias ? findAroundBias(queryScopes, bias) : [], queryScopes([PROMINENT_SCOPE])])
+  ).flat();
+  return places.length >= SUFFICIENT_CANDIDATE_COUNT
+    ? places
+    : [...places, ...(await queryScopes([WORLD_SCOPE], { maxRowCount: MAX_WORLD_ROW_COUNT }))];
 }
 
 module.exports = { findCandidates };

@@ -10,11 +10,10 @@ const WORLD_SCOPE = 'w';
 /** Towns, postcodes and airports, which are looked up at any distance. */
 const PROMINENT_SCOPE = 'p';
 
-/** Each grid serves searches within `radiusMeters` of the bias. */
-const GRIDS = [
-  { cellsPerDegree: 10, radiusMeters: 4000 },
-  { cellsPerDegree: 1, radiusMeters: 50_000 },
-];
+const FINE_GRID = { cellsPerDegree: 10 };
+const COARSE_GRID = { cellsPerDegree: 1 };
+/** A larger circle would cover too many cells of the fine grid. */
+const MAX_FINE_RADIUS_METERS = 15_000;
 
 const METERS_PER_DEGREE = 111_195;
 /** Bounds the number of cells in a search near the poles. */
@@ -40,8 +39,12 @@ function listCells(grid, { lat, lng }, radiusMeters) {
   );
 }
 
+function listScopesAround(point, radiusMeters) {
+  return listCells(radiusMeters <= MAX_FINE_RADIUS_METERS ? FINE_GRID : COARSE_GRID, point, radiusMeters);
+}
+
 function listPlaceScopes(point, isProminent) {
-  const cells = GRIDS.flatMap((grid) => listCells(grid, point, 0));
+  const cells = [FINE_GRID, COARSE_GRID].flatMap((grid) => listCells(grid, point, 0));
   return [...cells, WORLD_SCOPE, ...(isProminent ? [PROMINENT_SCOPE] : [])];
 }
 
@@ -56,4 +59,4 @@ function listLexemes({ names, categories, houseNumber, streets, areas }) {
   ];
 }
 
-module.exports = { FIELDS, GRIDS, PROMINENT_SCOPE, WORLD_SCOPE, listCells, listLexemes, listPlaceScopes };
+module.exports = { FIELDS, PROMINENT_SCOPE, WORLD_SCOPE, listLexemes, listPlaceScopes, listScopesAround };

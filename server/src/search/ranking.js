@@ -17,6 +17,8 @@ const DETAIL_MATCH_COST = 0.35;
 const MISSING_TERM_COSTS = { required: 1.2, number: 0.45, filler: 0.05 };
 /** Multiplied by the share of the title that was not typed. */
 const UNTYPED_TITLE_COST = 0.5;
+/** Scales that share while the query is the unfinished start of the title, whose rest is yet to be typed. */
+const UNFINISHED_TITLE_DISCOUNT = 0.5;
 const DISTANCE_COST = 0.25;
 const DISTANCE_SCALE_METERS = 2000;
 /** When the query names a place's city, the distance beyond this counts a hundredth. */
@@ -78,12 +80,15 @@ function scoreTitle(terms, title, detailCosts) {
     matchTerm(term, title.words, title.kind === 'name' || term.role !== 'number'),
   );
   const matchedWords = matches.flatMap((match) => match.matchedWords);
-  const typedWordCount =
-    title.words.filter((word) => matchedWords.includes(word)).length - matches.at(-1).untypedShare;
+  const { untypedShare } = matches.at(-1);
+  const typedShare =
+    (title.words.filter((word) => matchedWords.includes(word)).length - untypedShare) / title.words.length;
+  const isBeingTyped = untypedShare > 0 && matchedWords.every((word, index) => word === title.words[index]);
+  const coverage = isBeingTyped ? 1 - (1 - typedShare) * UNFINISHED_TITLE_DISCOUNT : typedShare;
   return {
     title,
     termCosts: matches.map(({ cost }, index) => Math.min(cost, detailCosts[index])),
-    coverage: title.kind === 'category' ? 1 : typedWordCount / title.words.length,
+    coverage: title.kind === 'category' ? 1 : coverage,
   };
 }
 

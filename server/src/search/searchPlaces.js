@@ -14,6 +14,10 @@ const GOOD_TERM_COST_AFTER_WHOLE_NAME = 0.45;
 /** Allows one typo in four letters and no more, so that nonsense is not corrected into a match. */
 const MAX_COST_PER_LETTER = 0.14;
 
+function isRequired({ role }) {
+  return role === 'required';
+}
+
 function isWholeTitle({ coverage }) {
   return coverage === 1;
 }
@@ -37,7 +41,7 @@ function rankPlausiblePlaces(terms, candidates) {
 /** Finds the street of an unmapped house number, and places that lack a typed postcode or filler word. */
 function findByRequiredTerms(database, terms, bias) {
   return findCandidates(database, {
-    terms: terms.filter(({ role }) => role === 'required'),
+    terms: terms.filter(isRequired),
     optionalTerms: terms.filter(({ role }) => role === 'number'),
     bias,
   });
@@ -86,13 +90,13 @@ async function searchTerms(database, typedTerms, bias) {
   }
 
   const terms = await correctTerms(database, resolvedTerms);
-  candidates.push(...(await findCandidates(database, { terms, bias })));
-  const hasCompleteMatch = candidates.length > 0;
-  if (terms.some(({ role }) => role !== 'required')) {
-    candidates.push(...(await findByRequiredTerms(database, terms, bias)));
-  }
-  const places = rankPlausiblePlaces(terms, candidates);
-  if (hasCompleteMatch || places.some(isWholeTitle)) {
+  const canOmitTerms = terms.some(isRequired) && !terms.every(isRequired);
+  const partialMatches = canOmitTerms ? await findByRequiredTerms(database, terms, bias) : [];
+  // If the required terms match nothing, neither do all terms.
+  const completeMatches =
+    canOmitTerms && partialMatches.length === 0 ? [] : await findCandidates(database, { terms, bias });
+  const places = rankPlausiblePlaces(terms, [...candidates, ...completeMatches, ...partialMatches]);
+  if (completeMatches.length > 0 || places.some(isWholeTitle)) {
     return places;
   }
 

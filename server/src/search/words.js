@@ -19,6 +19,7 @@ const LETTER_DIGRAPHS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const DIGRAPH_LETTER = new RegExp(`[${Object.keys(LETTER_DIGRAPHS).join('')}]`, 'g');
 
 const APOSTROPHE = /['’‘`´ʼʻ]/g;
+const POSSESSIVE = new RegExp(String.raw`${APOSTROPHE.source}s(?!\p{L})`, 'gu');
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible formatting characters. */
 const OPTIONAL_MARK = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\p{Cf}]/gu;
 
@@ -50,7 +51,7 @@ function listSpellings(texts) {
       ...new Set([
         text.toLowerCase(),
         text.toLowerCase().replace(DIGRAPH_LETTER, (letter) => LETTER_DIGRAPHS[letter]),
-        text.toLowerCase().replace(APOSTROPHE, ' '),
+        text.toLowerCase().replace(POSSESSIVE, '').replace(APOSTROPHE, ' '),
       ]),
     ])
     .map(splitWords)

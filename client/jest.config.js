@@ -28,6 +28,6 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     buildProject('ios', [...PLATFORM_TEST_DIRECTORIES, ...PLATFORM_INDEPENDENT_TEST_DIRECTORIES]),
-    buildProject('android', PLATFORM_TEST_DIRECTORIES),
+    buildProject('android', [...PLATFORM_TEST_DIRECTORIES, 'android']),
   ],
 };

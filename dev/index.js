@@ -4,11 +4,13 @@ import { App } from '../client/src/App';
 import { isPhoneWindow, PhoneFrame } from './PhoneFrame';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 function startApp() {
+  suppressClickAfterDrag();
   const services = createPreviewServices(parsePreviewOptions(window.location.search));
-  const { position, network, billing, mapsApps } = services;
-  globalThis.nearmarkPreview = { position, network, billing, mapsApps };
+  const { places, position, network, billing, mapsApps } = services;
+  globalThis.nearmarkPreview = { places, position, network, billing, mapsApps };
   registerRootComponent(() => <App services={services} />);
 }
 

@@ -1,10 +1,10 @@
 const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
-const SOURCE_ENTRY_PACKAGES = ['react-native-gesture-handler', 'react-native-draggable-flatlist'];
+const SOURCE_ENTRY_PACKAGES = /react-native-(gesture-handler|draggable-flatlist)/;
 
 /** Selects the `react-native` entry, as Metro does, for packages whose prebuilt entry lacks worklets. */
-function selectEntry(packageJson) {
-  return SOURCE_ENTRY_PACKAGES.includes(packageJson.name)
+function selectEntry(packageJson, packageDirectory) {
+  return SOURCE_ENTRY_PACKAGES.test(packageDirectory)
     ? { ...packageJson, main: packageJson['react-native'] }
     : packageJson;
 }

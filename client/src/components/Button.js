@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { ControlFontScale, useTextStyle } from '../theme/fontScale';
@@ -15,14 +15,26 @@ const VARIANTS = {
   quiet: { mode: 'text', textColor: colors.textMuted },
 };
 
-function ScaledButton({ label, variant = 'primary', isCompact = false, isBusy = false, style, ...props }) {
+function renderSpinner({ color }) {
+  return <ActivityIndicator aria-label="Working" color={color} />;
+}
+
+function ScaledButton({
+  label,
+  variant = 'primary',
+  isCompact = false,
+  isBusy = false,
+  icon,
+  style,
+  ...props
+}) {
   const { borderColor, ...variantProps } = VARIANTS[variant];
   const textStyle = useTextStyle(isCompact ? 'control' : 'bodyStrong');
-  const hasIcon = Boolean(props.icon) || isBusy;
+  const hasIcon = Boolean(icon) || isBusy;
   return (
     <PaperButton
       accessibilityLabel={label}
-      loading={isBusy}
+      icon={isBusy ? renderSpinner : icon}
       maxFontSizeMultiplier={1}
       style={[styles.button, borderColor && !props.disabled && { borderColor }, style]}
       contentStyle={{ minHeight: isCompact ? sizes.touchTarget : sizes.control }}
@@ -36,9 +48,10 @@ function ScaledButton({ label, variant = 'primary', isCompact = false, isBusy = 
 }
 
 /**
- * @param {object} props Other props, such as `icon` (an Ionicons name), go to Paper's Button.
+ * @param {object} props Other props go to Paper's Button.
  * @param {string} props.label
  * @param {string} [props.variant] A key of VARIANTS.
+ * @param {string} [props.icon] An Ionicons name.
  * @param {boolean} [props.isCompact]
  * @param {boolean} [props.isBusy] Shows a spinner.
  */

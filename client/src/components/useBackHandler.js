@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` and does nothing else. The latest handler wins. */
 export function useBackHandler(onBack, isEnabled = true) {
@@ -8,7 +8,7 @@ export function useBackHandler(onBack, isEnabled = true) {
     return true;
   });
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, [isEnabled]);

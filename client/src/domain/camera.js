@@ -60,6 +60,11 @@ export function getCenteredCamera(point, zoom, padding) {
   return { ...center, zoom };
 }
 
+/** Returns the camera whose centre is the middle of the area that `padding` leaves uncovered in `camera`. */
+export function getUncoveredCamera(camera, { top, right, bottom, left }) {
+  return getCenteredCamera(camera, camera.zoom, { top: bottom, right: left, bottom: top, left: right });
+}
+
 /** Returns the narrowest world rectangle around `points`. It crosses the antimeridian if that is narrower. */
 function getWorldBounds(points) {
   const worldPoints = points.map(projectToWorld);

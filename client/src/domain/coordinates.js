@@ -8,6 +8,7 @@ const HEMISPHERE_FORMS = /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$|^([^NSEW]+[NSEW])([
 function normalizeNotation(text) {
   const notation = text
     .toUpperCase()
+    .replace(/^(\W*(?:LON|LNG).*)\b(LAT.*)$/, '$2 $1')
     .replace(/GEO:|\b(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b\s*[:=]?|[()[\]\u200B-\u200F\u202A-\u202E]/g, ' ')
     .replace(/\b(N)ORTH\b|\b(S)OUTH\b|\b(E)AST\b|\b(W)EST\b/g, '$1$2$3$4')
     .replace(/[−–—]/g, '-')

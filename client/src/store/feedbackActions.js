@@ -15,6 +15,17 @@ export function createFeedbackActions(store) {
     store.setState({ upgradeRequest: request });
   }
 
+  function closeUpgrade() {
+    store.setState({ upgradeRequest: null });
+  }
+
+  /** Continues the blocked action, unless the user closed the sheet and moved on before the purchase ended. */
+  function finishUpgrade() {
+    const { upgradeRequest } = store.getState();
+    closeUpgrade();
+    upgradeRequest?.onUnlocked?.();
+  }
+
   /**
    * Runs `task`, which calls store actions and then does whatever follows their success. A free limit opens the
    * upgrade sheet and a failed write shows a toast; a purchase or Retry then calls `retry`.
@@ -40,7 +51,8 @@ export function createFeedbackActions(store) {
     showToast,
     hideToast: () => store.setState({ toast: null }),
     openUpgrade,
-    closeUpgrade: () => store.setState({ upgradeRequest: null }),
+    closeUpgrade,
+    finishUpgrade,
     runAction,
   };
 }

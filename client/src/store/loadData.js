@@ -127,11 +127,12 @@ export async function loadData(storage, region) {
   }
 
   const data = buildData(recordsByKey, region);
+  const hasUnreadableKeys = unreadableKeys.length > 0;
+  // A default group that only stands in for unreadable groups is not stored until the user changes it.
   const pendingEntries = [
     [FORMAT_VERSION_KEY, FORMAT_VERSION],
-    [DEFAULT_GROUP_KEY, data.groups.get(DEFAULT_GROUP_ID)],
+    [DEFAULT_GROUP_KEY, hasUnreadableKeys ? undefined : data.groups.get(DEFAULT_GROUP_ID)],
   ].filter(([key, value]) => value !== undefined && !recordsByKey.has(key));
-  const hasUnreadableKeys = unreadableKeys.length > 0;
   const loadProblem = hasUnreadableKeys || damagedKeys.length > 0 ? { hasUnreadableKeys, damagedKeys } : null;
   return { data, protectedKeys, pendingEntries, loadProblem };
 }

@@ -47,7 +47,7 @@ export function PreviewMap({
     initialCamera,
     onCameraChange,
   );
-  const { handlers, runUnlessDragged, zoomOnDoubleTap } = useMapGestures(cameraCommands);
+  const { handlers, zoomOnDoubleTap } = useMapGestures(cameraCommands);
   useImperativeHandle(ref, () => ({ moveCamera, getCenter }));
 
   const reportReady = useEffectEvent(() => onReady?.());
@@ -83,7 +83,7 @@ export function PreviewMap({
         accessible={false}
         tabIndex={-1}
         style={styles.background}
-        onPress={() => runUnlessDragged(handleBackgroundTap)}
+        onPress={handleBackgroundTap}
       >
         <Svg aria-hidden width={viewport.width} height={viewport.height} style={styles.drawing}>
           <Town camera={camera} viewport={viewport} palette={palette} />
@@ -111,7 +111,7 @@ export function PreviewMap({
           accessibilityLabel={getMarkerAccessibilityLabel(marker)}
           disabled={!isInteractive}
           style={[getSquareStyle(marker, marker.outerRadius), styles.markerTarget]}
-          onPress={() => runUnlessDragged(() => handleMarkerTap(marker))}
+          onPress={() => handleMarkerTap(marker)}
         />
       ))}
       <Text style={[styles.credit, styles.inert, { bottom: bottomInset + spacing.xs }]}>Preview map</Text>

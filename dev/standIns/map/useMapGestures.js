@@ -13,7 +13,6 @@ const PAN_STEP = 100;
  */
 export function useMapGestures({ panCamera, zoomCamera }) {
   const lastPointer = useRef(null);
-  const hasDragged = useRef(false);
   const lastTapTime = useRef(-Infinity);
 
   const actions = {
@@ -31,7 +30,6 @@ export function useMapGestures({ panCamera, zoomCamera }) {
     onWheel: ({ deltaY }) => zoomCamera(-deltaY / WHEEL_DELTA_PER_ZOOM_LEVEL),
     onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
       lastPointer.current = { pageX, pageY };
-      hasDragged.current = false;
       return false;
     },
     onMoveShouldSetResponder: ({ nativeEvent: { pageX, pageY } }) =>
@@ -40,20 +38,13 @@ export function useMapGestures({ panCamera, zoomCamera }) {
     onResponderMove({ nativeEvent: { pageX, pageY } }) {
       panCamera(lastPointer.current.pageX - pageX, lastPointer.current.pageY - pageY);
       lastPointer.current = { pageX, pageY };
-      hasDragged.current = true;
     },
   };
-
-  /** A browser ends a mouse drag with a click, which must not count as a tap. */
-  function runUnlessDragged(onTap) {
-    if (!hasDragged.current) onTap();
-    hasDragged.current = false;
-  }
 
   function zoomOnDoubleTap() {
     if (Date.now() - lastTapTime.current < DOUBLE_TAP_INTERVAL_MS) zoomCamera(1, durations.sheet);
     lastTapTime.current = Date.now();
   }
 
-  return { handlers, runUnlessDragged, zoomOnDoubleTap };
+  return { handlers, zoomOnDoubleTap };
 }

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { useExclusiveTask } from '../../components/useExclusiveTask';
 import { locationFormSchema } from '../../domain/records';
-import { useActions, useServices } from '../../store/AppContext';
+import { useActions, useSelector, useServices } from '../../store/AppContext';
 
 /**
  * Validates and saves the form. `discardPrompt` is `{confirm, cancel}` while leaving a changed form awaits the
@@ -16,6 +16,7 @@ export function useLocationForm(location, isNew) {
   const navigation = useNavigation();
   const { createLocation, updateLocation, showGroup, showToast, hideToast, runAction } = useActions();
   const { device } = useServices();
+  const groupsById = useSelector((state) => state.groups);
   const [runTask] = useExclusiveTask();
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeavingRef = useRef(false);
@@ -44,7 +45,8 @@ export function useLocationForm(location, isNew) {
       await updateLocation(location.id, values);
     }
     device.triggerHaptic('success');
-    showToast(`${isNew || values.groupId === groupId ? 'Saved' : 'Moved'} “${values.name}”`);
+    const isMove = !isNew && values.groupId !== groupId;
+    showToast(isMove ? `Moved to “${groupsById.get(values.groupId).name}”` : `Saved “${values.name}”`);
     leaveScreen();
   }
 

@@ -5,12 +5,12 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Touchable } from '../../components/Touchable';
-import { colors, durations, radii, shadows, sizes } from '../../theme/tokens';
+import { colors, durations, radii, shadows } from '../../theme/tokens';
 
 const TIMING = { duration: durations.sheet };
 const FLING_SECONDS = 0.15;
 const DRAG_THRESHOLD = 8;
-const HANDLE_AREA_HEIGHT = 16;
+const HANDLE_OVERHANG = 28;
 const CLOSE_ACTIONS = [{ name: 'close', label: 'Close list' }];
 
 function findNearestPosition(height, heights) {
@@ -90,10 +90,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  header: { paddingTop: HANDLE_AREA_HEIGHT },
+  // The handle's touch target starts above the sheet's edge.
+  header: { marginTop: -HANDLE_OVERHANG },
   handleTarget: {
-    position: 'absolute',
-    top: HANDLE_AREA_HEIGHT - sizes.touchTarget,
     width: 96,
     alignSelf: 'center',
     alignItems: 'center',

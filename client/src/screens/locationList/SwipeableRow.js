@@ -66,14 +66,13 @@ export function SwipeableRow({ isRaised, distanceHold, onOpen, onCommand, childr
       onSwipeableWillClose={() => distanceHold.release('swipe')}
       onSwipeableClose={() => setIsRevealed(false)}
     >
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   raised: { overflow: 'visible' },
-  inert: { pointerEvents: 'none' },
   actions: { width: SWIPE_COMMANDS.length * ACTION_WIDTH, flexDirection: 'row' },
   action: { width: ACTION_WIDTH, alignItems: 'center', gap: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { useMapHandle } from '../../components/useMapHandle';
 import {
   getCenteredCamera,
   getFittedCamera,
+  getUncoveredCamera,
   isInsidePadding,
   NEIGHBOURHOOD_ZOOM,
   STREET_ZOOM,
@@ -92,7 +93,7 @@ export function useMapCamera(scene) {
     mapRef,
     initialCamera,
     handleCameraChange: (camera) => (cameraRef.current = camera),
-    getCamera: () => cameraRef.current,
+    getCamera: () => getUncoveredCamera(cameraRef.current, paddings.marker[0]),
     fitAll: () => applyFraming(framingRef.current === 'all' ? 'markers' : 'all'),
     locateUser: (point) => centerOn(point, paddings.marker[0], NEIGHBOURHOOD_ZOOM),
     revealCallout,

@@ -66,8 +66,7 @@ export function SettingsScreen({ navigation }) {
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </Touchable>
         <Text variant="caption" color="textMuted" style={layout.centeredText}>
-          Your locations are stored only on this phone. Maps © Mapbox. Search and routes © OpenStreetMap
-          contributors.
+          Maps © Mapbox{'\n'}Search and routes © OpenStreetMap contributors
         </Text>
       </ScrollView>
     </Page>

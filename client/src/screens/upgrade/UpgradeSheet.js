@@ -42,7 +42,7 @@ function useBillingStatus() {
 
 /** `request` is `{quota, onUnlocked}`: the limit that was reached and the action that it blocked. */
 export function UpgradeSheet({ request }) {
-  const { buyUnlock, restorePurchase, closeUpgrade } = useActions();
+  const { buyUnlock, restorePurchase, closeUpgrade, finishUpgrade } = useActions();
   const reason = useSelector(selectReason, request.quota);
   const status = useBillingStatus();
   const [runTask] = useExclusiveTask();
@@ -57,20 +57,16 @@ export function UpgradeSheet({ request }) {
     const result = await operation();
     setRunningOperation(null);
     setOutcome(result);
-    if (result !== 'purchased') return;
-    closeUpgrade();
-    request.onUnlocked?.();
+    if (result === 'purchased') finishUpgrade();
   }
 
-  // The blocked action continues after the purchase, so its screen must stay as it is until then.
-  const closeUnlessBusy = () => runningOperation === null && closeUpgrade();
   const priceLabel = status?.displayPrice ? `Buy for ${status.displayPrice}` : 'Buy';
 
   return (
     <Sheet
       title="Upgrade"
       showsTitle={false}
-      onClose={closeUnlessBusy}
+      onClose={closeUpgrade}
       footer={
         <ControlFontScale>
           {message && <Banner icon="information-circle-outline" message={message} style={styles.message} />}

@@ -1,0 +1,243 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FAKE_PLACES } from '../../../dev/standIns/places';
+import { DEFAULT_POSITION } from '../../../dev/standIns/position';
+import {
+  advanceTime,
+  getControl,
+  getMap,
+  getMapProps,
+  getRowLabels,
+  openList,
+  perform,
+  performAccessibilityAction,
+  press,
+  renderApp,
+  renderFreshInstall,
+  typeText,
+} from '../support/renderApp';
+import { deferCalls } from '../support/services';
+
+const SEARCH_LABEL = 'Search for a place';
+const OFFLINE_MESSAGE = 'Search needs a connection; drop a pin instead';
+
+async function renderSearch(options) {
+  const services = await renderApp({ sample: 'errands', ...options });
+  await press('Add location');
+  return services;
+}
+
+describe('search', () => {
+  test('sends one request for fast typing', async () => {
+    const { places } = await renderSearch();
+
+    for (const text of ['c', 'co', 'cof']) {
+      fireEvent.changeText(getControl(SEARCH_LABEL), text);
+      await advanceTime(100);
+    }
+    await advanceTime();
+
+    expect(places.searchPlaces.mock.calls.map(([query]) => query)).toEqual(['cof']);
+  });
+
+  test('is biased to the centre of the map', async () => {
+    const { places } = await renderFreshInstall();
+    await press('Add location');
+
+    await typeText(SEARCH_LABEL, ' blue   kettle ');
+
+    const { latitude, longitude } = DEFAULT_POSITION;
+    expect(places.searchPlaces).toHaveBeenCalledWith(
+      'blue kettle',
+      expect.closeTo(latitude, 4),
+      expect.closeTo(longitude, 4),
+    );
+  });
+
+  test('discards a response to an earlier query', async () => {
+    const { places } = await renderSearch();
+    const calls = deferCalls(places.searchPlaces);
+    await typeText(SEARCH_LABEL, 'juniper');
+    await typeText(SEARCH_LABEL, 'kettle');
+
+    await perform(() => calls[1].resolve([FAKE_PLACES[1]]));
+    await perform(() => calls[0].resolve([FAKE_PLACES[0]]));
+
+    expect(screen.getByText('Blue Kettle Café')).toBeOnTheScreen();
+    expect(screen.queryByText('Juniper Coffee')).toBeNull();
+  });
+
+  test('marks the results that are already saved', async () => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, 'coffee');
+    expect(screen.getByLabelText(/, Saved,/)).toHaveTextContent(/Juniper Coffee/);
+  });
+
+  test('credits OpenStreetMap', async () => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, 'coffee');
+    expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+  });
+
+  test('previews a result on the map, and Back returns to the results', async () => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, 'coffee');
+
+    await press(/^Blue Kettle/);
+    expect(getMapProps().callout).toMatchObject({
+      latitude: FAKE_PLACES[1].lat,
+      longitude: FAKE_PLACES[1].lng,
+    });
+    await press('Back');
+
+    expect(screen.getByText('Daybreak Roasters')).toBeOnTheScreen();
+  });
+
+  test('Save opens the form prefilled', async () => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, 'kettle');
+    await press(/^Blue Kettle/);
+
+    await press('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Blue Kettle Café');
+    expect(screen.getByLabelText('Group: Saturday errands')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['no result', 'zebra', 'No matching places'],
+    ['201 characters', 'x'.repeat(201), 'That search is too long'],
+    ['coordinates out of range', '95.1234, 2.2945', 'Those coordinates are out of range'],
+  ])('explains %s', async (_, query, expectedMessage) => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, query);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('offline suggests a pin', async () => {
+    await renderSearch({ isOnline: false });
+    await typeText(SEARCH_LABEL, 'coffee');
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+
+    await press('Drop a pin instead');
+
+    expect(screen.getByLabelText('Drop pin')).toBeChecked();
+  });
+
+  test('can be tried again after a refusal', async () => {
+    const { places } = await renderSearch();
+    places.searchPlaces.mockRejectedValueOnce(new Error('The server answered 503.'));
+    await typeText(SEARCH_LABEL, 'kettle');
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+
+    await press('Try again');
+
+    expect(screen.getByText('Blue Kettle Café')).toBeOnTheScreen();
+  });
+
+  test('at the free limit keeps the draft, which continues after a purchase', async () => {
+    await renderSearch({ sample: 'full' });
+    await typeText(SEARCH_LABEL, 'kettle');
+    await press(/^Blue Kettle/);
+    await press('Save');
+
+    await press('Buy for $4.99');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Blue Kettle Café');
+  });
+});
+
+describe('pasted coordinates', () => {
+  test('become a pin, offline too', async () => {
+    const { storage } = await renderSearch({ isOnline: false });
+
+    await typeText(SEARCH_LABEL, '22.9519° S, 43.2105° W');
+    await press(/^Pin at these coordinates/);
+    await press('Save');
+    await press('Save');
+
+    expect(storage.getRecords('location:').at(-1)).toMatchObject({
+      latitude: -22.9519,
+      longitude: -43.2105,
+      sourceType: 'pin',
+    });
+  });
+
+  test('are not confused with an address that starts with digits', async () => {
+    await renderSearch();
+    await typeText(SEARCH_LABEL, '7 Orchard Row');
+    expect(screen.getByText('Blue Kettle Café')).toBeOnTheScreen();
+  });
+});
+
+describe('a pin', () => {
+  async function renderPin(options) {
+    const services = await renderFreshInstall(options);
+    services.places.reverseGeocode.mockImplementation(async (lat) => ({
+      address: `${lat} Mill Road, Riverton`,
+    }));
+    await press('Drop a pin');
+    return services;
+  }
+
+  test('is looked up once the map has settled', async () => {
+    const { places } = await renderPin();
+    places.reverseGeocode.mockClear();
+
+    for (let step = 0; step < 3; step += 1) {
+      fireEvent(getMap(), 'accessibilityAction', { nativeEvent: { actionName: 'panNorth' } });
+      await advanceTime(100);
+    }
+    await advanceTime();
+
+    expect(places.reverseGeocode).toHaveBeenCalledTimes(1);
+    expect(
+      screen.getByText(`${places.reverseGeocode.mock.lastCall[0]} Mill Road, Riverton`),
+    ).toBeOnTheScreen();
+  });
+
+  test('saved while the map moves never takes the address of the earlier centre', async () => {
+    const { storage } = await renderPin();
+
+    fireEvent(getMap(), 'accessibilityAction', { nativeEvent: { actionName: 'panNorth' } });
+    await press('Save');
+    await press('Save');
+
+    const [{ latitude, address }] = storage.getRecords('location:');
+    expect(address).toBe(`${latitude} Mill Road, Riverton`);
+  });
+
+  test('ignores a late address of an earlier centre', async () => {
+    const { places } = await renderPin();
+    const calls = deferCalls(places.reverseGeocode);
+    await performAccessibilityAction(getMap(), 'panNorth');
+    await performAccessibilityAction(getMap(), 'panNorth');
+
+    await perform(() => calls[0].resolve({ address: 'Old Street' }));
+
+    expect(screen.getByText('Finding the address…')).toBeOnTheScreen();
+  });
+
+  test('saved offline shows its coordinates until its address arrives', async () => {
+    const { network } = await renderPin({ isOnline: false });
+    await press('Save');
+    await press('Save');
+    await openList();
+    expect(getRowLabels()[0]).toContain('45.52310, -122.67650');
+
+    await perform(() => network.setOnline(true));
+
+    expect(getRowLabels()[0]).toContain('45.5231 Mill Road');
+  });
+
+  test('has its own map type', async () => {
+    await renderPin();
+    await press('Map type');
+    await press('Hybrid');
+    expect(getMapProps().mapType).toBe('hybrid');
+
+    await press('Back');
+
+    expect(getMapProps().mapType).toBe('standard');
+  });
+});

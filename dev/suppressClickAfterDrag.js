@@ -1,0 +1,16 @@
+const DRAG_THRESHOLD = 6;
+
+/** A phone cancels a press that becomes a drag, whereas a browser ends a mouse drag with a click. */
+export function suppressClickAfterDrag() {
+  let pointerDownEvent = null;
+
+  function handleClick(event) {
+    // A click from the keyboard has a `detail` of 0.
+    if (pointerDownEvent === null || event.detail === 0) return;
+    const distance = Math.hypot(event.pageX - pointerDownEvent.pageX, event.pageY - pointerDownEvent.pageY);
+    if (distance > DRAG_THRESHOLD) event.stopPropagation();
+  }
+
+  window.addEventListener('pointerdown', (event) => (pointerDownEvent = event), { capture: true });
+  window.addEventListener('click', handleClick, { capture: true });
+}

@@ -103,8 +103,9 @@ export const test = baseTest.extend({
       const isExpected = BROWSER_ONLY_WARNINGS.some((warning) => message.text().includes(warning));
       if (['error', 'warning'].includes(message.type()) && !isExpected) problems.push(message.text());
     });
-    await provideFixture(createApp(page));
-    expect(problems).toEqual([]);
+    let areErrorsAllowed = false;
+    await provideFixture({ ...createApp(page), allowConsoleErrors: () => (areErrorsAllowed = true) });
+    if (!areErrorsAllowed) expect(problems).toEqual([]);
   },
 });
 

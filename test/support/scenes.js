@@ -182,7 +182,19 @@ const restartWith = (entries) => async (app) => {
 
 const waitForText = (text) => (app) => app.getText(text).waitFor();
 
+function breakMapsAppList(app) {
+  app.allowConsoleErrors();
+  return app.page.evaluate(() => {
+    globalThis.nearmarkPreview.mapsApps.listInstalledApps = async () => 'not an array';
+  });
+}
+
 const STARTUP_SCENES = [
+  [
+    'startup-recovery',
+    ERRANDS,
+    chain(openDetails, breakMapsAppList, press('Navigate'), waitForText('went wrong')),
+  ],
   ['startup-damaged', {}, chain(restartWith({ entitlement: '{' }), waitForText('set aside'))],
   ['startup-newer-format', {}, chain(restartWith({ formatVersion: '2' }), waitForText('Update Nearmark'))],
 ];

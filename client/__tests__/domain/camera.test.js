@@ -1,10 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   getCenteredCamera,
   getFittedCamera,
+  getPannedCamera,
+  getRevealingPan,
   getUncoveredCamera,
-  isInsidePadding,
   projectToViewport,
   STREET_ZOOM,
 } from '../../src/domain/camera';
@@ -13,7 +14,7 @@ import { PROPERTY_OPTIONS } from '../support/records';
 
 const VIEWPORT = { width: 390, height: 760 };
 const PADDING = { top: 100, right: 60, bottom: 400, left: 90 };
-const PADDING_WITH_TOLERANCE = { top: 99, right: 59, bottom: 399, left: 89 };
+const NO_PAN = { x: expect.closeTo(0), y: expect.closeTo(0) };
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
 
 test('a fitted camera shows every point of a region inside the padding', () => {
@@ -27,9 +28,9 @@ test('a fitted camera shows every point of a region inside the padding', () => {
         longitude: ((longitude + east + 540) % 360) - 180,
       }));
       const camera = getFittedCamera(points, VIEWPORT, PADDING);
-      expect(
-        points.filter((point) => !isInsidePadding(point, camera, VIEWPORT, PADDING_WITH_TOLERANCE)),
-      ).toEqual([]);
+      for (const point of points) {
+        expect(getRevealingPan(point, camera, VIEWPORT, PADDING)).toEqual(NO_PAN);
+      }
     }),
     PROPERTY_OPTIONS,
   );
@@ -47,6 +48,15 @@ test('points on both sides of the antimeridian are fitted closely', () => {
 test('a centred point is in the middle of the uncovered area', () => {
   const position = projectToViewport(PARIS, getCenteredCamera(PARIS, 14, PADDING), VIEWPORT);
   expect(position).toEqual({ x: expect.closeTo(210), y: expect.closeTo(230) });
+});
+
+test('a revealing pan brings a covered point to the edge of the uncovered area', () => {
+  const camera = { ...PARIS, zoom: 14 };
+  const pannedCamera = getPannedCamera(camera, getRevealingPan(PARIS, camera, VIEWPORT, PADDING));
+  expect(projectToViewport(PARIS, pannedCamera, VIEWPORT)).toEqual({
+    x: expect.closeTo(195),
+    y: expect.closeTo(360),
+  });
 });
 
 test('the uncovered camera is centred on the point that was centred', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCoordinates } from '../../src/domain/coordinates';
 import { PROPERTY_OPTIONS } from '../support/records';

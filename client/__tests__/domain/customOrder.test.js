@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { moveInCustomOrder } from '../../src/domain/customOrder';
 import { sortLocations } from '../../src/domain/sorting';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { filterLocations, splitByMatches } from '../../src/domain/filtering';
 import { buildLocation, PROPERTY_OPTIONS } from '../support/records';

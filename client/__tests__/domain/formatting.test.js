@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatDay, formatDistance, formatDuration } from '../../src/domain/formatting';
 import { PROPERTY_OPTIONS } from '../support/records';

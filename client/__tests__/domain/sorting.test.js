@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sortGroups, sortLocations } from '../../src/domain/sorting';
 import { buildLocation, PROPERTY_OPTIONS } from '../support/records';

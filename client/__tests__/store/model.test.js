@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_GROUP_ID } from '../../src/domain/records';
 import { sortLocations } from '../../src/domain/sorting';

@@ -6,7 +6,7 @@ import { useTextStyle } from '../theme/fontScale';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { Field } from './Field';
 
-const MULTILINE_MIN_LINE_COUNT = 2;
+const MULTILINE_MIN_LINE_COUNT = 3;
 const MULTILINE_MAX_LINE_COUNT = 7;
 
 /**

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { groupFormSchema } from '../domain/records';
 import { useActions, useServices } from '../store/AppContext';
+import { durations } from '../theme/tokens';
 import { Dialog } from './Dialog';
 import { FormTextField } from './FormTextField';
 import { useExclusiveTask } from './useExclusiveTask';
@@ -12,10 +14,16 @@ export function GroupNameDialog({ title, confirmLabel, initialName = '', onSave,
   const { runAction } = useActions();
   const { device } = useServices();
   const [runTask] = useExclusiveTask();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: initialName },
     resolver: zodResolver(groupFormSchema),
   });
+
+  // The field cannot take the focus before the dialog has faded in.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setFocus('name'), durations.short);
+    return () => clearTimeout(timeoutId);
+  }, [setFocus]);
 
   async function saveName(name) {
     await onSave(name);
@@ -33,7 +41,6 @@ export function GroupNameDialog({ title, confirmLabel, initialName = '', onSave,
         control={control}
         name="name"
         label="Group name"
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onSubmitEditing={submitForm}

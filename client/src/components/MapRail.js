@@ -13,7 +13,7 @@ import { Menu } from './Menu';
  * @param {Function} props.onLocate Receives the user's position; not called while there is none.
  * @param {Function} [props.onFitAll] Adds the "Fit all" button, which takes `fitAllRef`.
  */
-export function MapRail({ mapType, onMapTypeChange, onFitAll, fitAllRef, onLocate, style }) {
+export function MapRail({ mapType, onMapTypeChange, onFitAll, fitAllRef, onLocate, isHorizontal, style }) {
   const userPosition = useSelector((state) => state.userPosition);
   const isPermitted = useSelector((state) => state.permission === 'granted');
   const { enableLocation, showToast } = useActions();
@@ -24,19 +24,20 @@ export function MapRail({ mapType, onMapTypeChange, onFitAll, fitAllRef, onLocat
     else showToast('Location is off for Nearmark.', { label: 'Enable', onPress: enableLocation });
   }
 
+  const divider = !isHorizontal && <View style={styles.divider} />;
   return (
-    <View style={[styles.rail, style]}>
+    <View style={[styles.rail, isHorizontal ? styles.horizontalRail : styles.verticalRail, style]}>
       <Menu
         options={MAP_TYPE_OPTIONS}
         value={mapType}
         onSelect={onMapTypeChange}
         renderTrigger={(openMenu) => <IconButton label="Map type" icon="layers-outline" onPress={openMenu} />}
       />
-      <View style={styles.divider} />
+      {divider}
       {onFitAll && (
         <>
           <IconButton ref={fitAllRef} label="Fit all" icon="scan-outline" onPress={onFitAll} />
-          <View style={styles.divider} />
+          {divider}
         </>
       )}
       <IconButton label="My location" icon="locate" onPress={handleLocate} />
@@ -46,14 +47,14 @@ export function MapRail({ mapType, onMapTypeChange, onFitAll, fitAllRef, onLocat
 
 const styles = StyleSheet.create({
   rail: {
-    width: sizes.control,
     alignItems: 'center',
-    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.primary,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  verticalRail: { width: sizes.control, paddingVertical: spacing.xs },
+  horizontalRail: { height: sizes.control, flexDirection: 'row', paddingHorizontal: spacing.xs },
   divider: { width: spacing.xl, height: 1, backgroundColor: colors.divider },
 });

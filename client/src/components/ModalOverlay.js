@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -16,8 +16,7 @@ const ENTERING = FadeIn.duration(durations.short);
 export function ModalOverlay({ onClose, style, children }) {
   const insets = useSafeAreaInsets();
   useCoverScreen();
-  // A layout effect runs before the portal mounts, so a field in `children` keeps its autofocus.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Animated.View entering={ENTERING} style={StyleSheet.absoluteFill}>

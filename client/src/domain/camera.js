@@ -39,30 +39,31 @@ export function projectToViewport(point, camera, viewport) {
   };
 }
 
-export function isInsidePadding(point, camera, viewport, padding) {
+/** Returns the shortest pan `{x, y}`, in points, that brings `point` inside `padding`. */
+export function getRevealingPan(point, camera, viewport, padding) {
   const { x, y } = projectToViewport(point, camera, viewport);
-  return (
-    x >= padding.left &&
-    x <= viewport.width - padding.right &&
-    y >= padding.top &&
-    y <= viewport.height - padding.bottom
-  );
+  return {
+    x: x - Math.min(Math.max(x, padding.left), viewport.width - padding.right),
+    y: y - Math.min(Math.max(y, padding.top), viewport.height - padding.bottom),
+  };
+}
+
+/** Returns `camera` moved `pan.x` points to the east and `pan.y` points to the south. */
+export function getPannedCamera(camera, pan) {
+  const { x, y } = projectToWorld(camera);
+  const worldSize = getWorldSize(camera.zoom);
+  const worldY = Math.max(0, Math.min(1, y + pan.y / worldSize));
+  return { ...unprojectFromWorld({ x: x + pan.x / worldSize, y: worldY }), zoom: camera.zoom };
 }
 
 /** Returns the camera that shows `point` in the middle of the area that `padding` leaves uncovered. */
-export function getCenteredCamera(point, zoom, padding) {
-  const { x, y } = projectToWorld(point);
-  const worldSize = getWorldSize(zoom);
-  const center = unprojectFromWorld({
-    x: x + (padding.right - padding.left) / 2 / worldSize,
-    y: y + (padding.bottom - padding.top) / 2 / worldSize,
-  });
-  return { ...center, zoom };
+export function getCenteredCamera(point, zoom, { top, right, bottom, left }) {
+  return getPannedCamera({ ...point, zoom }, { x: (right - left) / 2, y: (bottom - top) / 2 });
 }
 
 /** Returns the camera whose centre is the middle of the area that `padding` leaves uncovered in `camera`. */
 export function getUncoveredCamera(camera, { top, right, bottom, left }) {
-  return getCenteredCamera(camera, camera.zoom, { top: bottom, right: left, bottom: top, left: right });
+  return getPannedCamera(camera, { x: (left - right) / 2, y: (top - bottom) / 2 });
 }
 
 /** Returns the narrowest world rectangle around `points`. It crosses the antimeridian if that is narrower. */

@@ -4,6 +4,8 @@ import { colors, radii, shadows, spacing } from './tokens';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  noShrink: { flexShrink: 0 },
+  inert: { pointerEvents: 'none' },
   shrink: { flexShrink: 1 },
   centeredText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,11 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import {
-  getWorldSize,
-  projectToViewport,
-  projectToWorld,
-  unprojectFromWorld,
-} from '../../../client/src/domain/camera';
+import { getPannedCamera, projectToViewport } from '../../../client/src/domain/camera';
 
 const MIN_ZOOM = 0;
 const MAX_ZOOM = 20;
@@ -14,18 +9,10 @@ function clamp(value, min, max) {
   return Math.max(min, Math.min(max, value));
 }
 
-/** Returns `camera` moved `deltaX` points to the east and `deltaY` points to the south. */
-function getPannedCamera(camera, deltaX, deltaY) {
-  const { x, y } = projectToWorld(camera);
-  const worldSize = getWorldSize(camera.zoom);
-  const center = unprojectFromWorld({ x: x + deltaX / worldSize, y: clamp(y + deltaY / worldSize, 0, 1) });
-  return { ...center, zoom: camera.zoom };
-}
-
 function interpolateCamera(start, end, progress) {
   const { x, y } = projectToViewport(end, start, { width: 0, height: 0 });
   const zoom = start.zoom + (end.zoom - start.zoom) * progress;
-  return { ...getPannedCamera(start, x * progress, y * progress), zoom };
+  return { ...getPannedCamera(start, { x: x * progress, y: y * progress }), zoom };
 }
 
 /** Holds the camera and reports every change to `onCameraChange`. Any command ends a running animation. */
@@ -68,7 +55,7 @@ export function usePreviewCamera(initialCamera, onCameraChange) {
   }
 
   function panCamera(deltaX, deltaY) {
-    moveCamera(getPannedCamera(latestCamera.current, deltaX, deltaY));
+    moveCamera(getPannedCamera(latestCamera.current, { x: deltaX, y: deltaY }));
   }
 
   function zoomCamera(zoomDelta, durationMs) {

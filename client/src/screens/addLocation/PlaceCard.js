@@ -11,8 +11,7 @@ import { spacing } from '../../theme/tokens';
 
 function describePin(place, { isDraggable, isLoading, isOnline }) {
   const title = isLoading ? 'Finding the address…' : formatAddress(place);
-  if (!isOnline && place.address === '')
-    return { title, detail: 'The address is added when you’re back online' };
+  if (!isOnline && place.address === '') return { title, detail: 'Offline: address added later' };
   return { title, detail: isDraggable ? 'Drag the map to move the pin' : formatCoordinates(place) };
 }
 

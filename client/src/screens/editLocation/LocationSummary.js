@@ -17,8 +17,11 @@ import {
   selectDistanceStatus,
   selectMeasurement,
 } from '../../store/selectors';
+import { useFontScale } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { colors, radii, spacing } from '../../theme/tokens';
+
+const DISTANCE_MIN_WIDTH = 120;
 
 /** Returns the distance that the map and the list show; a draft has only a straight line. */
 function useDistanceTexts(location) {
@@ -46,13 +49,14 @@ function useDistanceTexts(location) {
 /** The read-only facts above the form: distance, address and coordinates. */
 export function LocationSummary({ location }) {
   const { title, icon, detail } = useDistanceTexts(location);
+  const fontScale = useFontScale();
   const copyCoordinates = useCopyCoordinates();
   const [isNavigating, setIsNavigating] = useState(false);
 
   return (
     <View>
       <View style={[layout.wrappingRow, styles.card]}>
-        <View style={styles.distance}>
+        <View style={[layout.grow, layout.shrink, { flexBasis: DISTANCE_MIN_WIDTH * fontScale }]}>
           {title && <Text variant="heading">{title}</Text>}
           <View style={layout.tightRow}>
             <Icon name={icon} size={15} color="textMuted" />
@@ -99,7 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.primaryTint,
   },
-  distance: { flexGrow: 1, flexShrink: 1 },
   address: { marginTop: 14, paddingLeft: 2 },
   coordinates: { marginRight: -spacing.sm, marginBottom: -spacing.md, paddingLeft: 2 },
 });

@@ -61,7 +61,7 @@ export function ExportScreen({ route, navigation }) {
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={!isExporting}
-        contentContainerStyle={[layout.form, isExporting && styles.inert]}
+        contentContainerStyle={[layout.form, isExporting && layout.inert]}
       >
         <GroupField groupId={groupId} onChange={(nextGroupId) => !isExporting && selectGroup(nextGroupId)} />
         <FormTextField
@@ -107,7 +107,6 @@ export function ExportScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   preview: { gap: spacing.md },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

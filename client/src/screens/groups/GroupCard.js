@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount, formatDay } from '../../domain/formatting';
 import { useActions, useSelector } from '../../store/AppContext';
 import { selectActiveGroup, selectGroupLocations } from '../../store/selectors';
+import { useIsLargeText } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { GroupMenu } from './GroupMenu';
@@ -17,7 +18,9 @@ export function GroupCard({ group }) {
   const isActive = useSelector((state) => selectActiveGroup(state).id === group.id);
   const { showGroup, setListPosition } = useActions();
   const navigation = useNavigation();
-  const detail = `${formatCount(locations.length, 'location')} · Modified ${formatDay(group.modifiedAt, new Date())}`;
+  const isLargeText = useIsLargeText();
+  const countText = formatCount(locations.length, 'location');
+  const modifiedText = `Modified ${formatDay(group.modifiedAt, new Date())}`;
 
   function openGroup() {
     setListPosition('closed');
@@ -29,21 +32,26 @@ export function GroupCard({ group }) {
     <View style={[layout.card, styles.card, isActive && styles.activeCard]}>
       <Touchable
         testID="group-card"
-        label={`${group.name}, ${detail}${isActive ? ', On map' : ''}`}
+        label={`${group.name}, ${countText} · ${modifiedText}${isActive ? ', On map' : ''}`}
         onPress={openGroup}
         style={[layout.row, styles.content]}
       >
-        <GroupThumbnail locations={locations} size={56} />
+        {!isLargeText && <GroupThumbnail locations={locations} size={56} />}
         <View style={layout.fill}>
-          <View style={styles.title}>
+          <View style={styles.line}>
             <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
               {group.name}
             </Text>
             {isActive && <Badge label="On map" />}
           </View>
-          <Text variant="caption" color="textMuted">
-            {detail}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="caption" color="textMuted">
+              {countText} ·
+            </Text>
+            <Text variant="caption" color="textMuted" style={layout.shrink}>
+              {modifiedText}
+            </Text>
+          </View>
         </View>
       </Touchable>
       <GroupMenu group={group} locationCount={locations.length} />
@@ -55,5 +63,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   activeCard: { borderColor: colors.primary },
   content: { flex: 1, padding: spacing.md, paddingRight: 0 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });

@@ -67,7 +67,7 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
         <EmptyList isGroupEmpty={isGroupEmpty} onClearQuery={onClearQuery} />
       ) : (
         <LocationList
-          key={sortMode}
+          key={`${sortMode}:${originLocation?.id}`}
           groupId={groupId}
           sortMode={sortMode}
           locations={locations}

@@ -43,7 +43,12 @@ export function RowContent({
   const badgeElement = badge && <Badge label={badge} color={isOrigin ? 'primary' : 'accent'} />;
   const distanceElement = distanceText && (
     <View style={isStacked ? styles.stackedDistance : styles.distance}>
-      <Text variant="figure" color={isOutdated ? 'textOutdated' : 'text'}>
+      <Text
+        variant="figure"
+        color={isOutdated ? 'textOutdated' : 'text'}
+        numberOfLines={1}
+        style={styles.figure}
+      >
         {distanceText}
       </Text>
       {travelText !== '' && (
@@ -97,7 +102,8 @@ const styles = StyleSheet.create({
   match: { backgroundColor: colors.highlight, color: colors.text },
   distance: { maxWidth: '48%', alignItems: 'flex-end' },
   stackedDistance: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  figure: { flexShrink: 0, maxWidth: '100%' },
   travel: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   // Every track has the same width, whatever the text beside it, so that the bars are comparable.
-  bar: { width: 112, marginTop: 6 },
+  bar: { width: 112, maxWidth: '100%', marginTop: 6 },
 });

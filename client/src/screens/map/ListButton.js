@@ -43,7 +43,7 @@ export function ListButton({ groupId }) {
           <Text variant="caption" color="textMuted" numberOfLines={1} style={layout.shrink}>
             {detail}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={layout.noShrink}>
             {distanceText}
           </Text>
         </View>

@@ -8,16 +8,16 @@ import { colors, shadows, sizes, spacing } from '../../theme/tokens';
 import { GroupSwitcher } from './GroupSwitcher';
 
 /** The controls along the top of the map. `onAdd` receives 'search' or 'pin'; other props go to MapRail. */
-export function MapControls({ groupId, onAdd, ...railProps }) {
+export function MapControls({ groupId, isOneRow, onAdd, ...railProps }) {
   const insets = useSafeAreaInsets();
   const { addRef, dropPinRef, fitAllRef } = useTutorialTargets();
   return (
     <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
       <View style={styles.leadingColumn}>
-        <GroupSwitcher groupId={groupId} />
-        <MapRail fitAllRef={fitAllRef} {...railProps} />
+        {!isOneRow && <GroupSwitcher groupId={groupId} />}
+        <MapRail isHorizontal={isOneRow} fitAllRef={fitAllRef} {...railProps} />
       </View>
-      <View style={styles.trailingColumn}>
+      <View style={[styles.trailingColumn, isOneRow && styles.trailingRow]}>
         <IconButton
           ref={addRef}
           label="Add location"
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   },
   leadingColumn: { flex: 1, alignItems: 'flex-start', gap: spacing.md, pointerEvents: 'box-none' },
   trailingColumn: { gap: spacing.md, pointerEvents: 'box-none' },
+  trailingRow: { flexDirection: 'row-reverse' },
   button: {
     width: sizes.control,
     height: sizes.control,

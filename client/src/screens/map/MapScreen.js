@@ -8,12 +8,12 @@ import { useMapType } from '../../components/useMapType';
 import { getNextMarkerId } from '../../domain/markers';
 import { useActions, useSelector, useServices } from '../../store/AppContext';
 import { selectMarkers } from '../../store/selectors';
-import { ControlFontScale } from '../../theme/fontScale';
+import { ControlFontScale, MAX_CONTROL_SCALE, useFontScale } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { LocationCallout } from './LocationCallout';
 import { MapControls } from './MapControls';
 import { MapFooter } from './MapFooter';
-import { getMapPaddings, getMaxCalloutWidth } from './mapPadding';
+import { getMapLayout } from './mapLayout';
 import { useMapCamera } from './useMapCamera';
 
 const INITIAL_FOOTER_HEIGHT = 80;
@@ -29,13 +29,27 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const fontScale = Math.min(useFontScale(), MAX_CONTROL_SCALE);
   const [mapType, setMapType] = useMapType();
   const [footerHeight, setFooterHeight] = useState(INITIAL_FOOTER_HEIGHT);
 
+  const isListOpen = sheetHeight > 0;
   const bottomInset = sheetHeight || footerHeight;
   const selectedMarker = markers.find((marker) => marker.id === selectedId);
-  const paddings = getMapPaddings(viewport, insets.top, bottomInset);
-  const { mapRef, ...camera } = useMapCamera({ markers, selectedMarker, userPosition, viewport, paddings });
+  const { isCramped, maxCalloutWidth, ...paddings } = getMapLayout({
+    viewport,
+    topInset: insets.top,
+    bottomInset,
+    isListOpen,
+    fontScale,
+  });
+  const { mapRef, ...camera } = useMapCamera({
+    markers,
+    selectedMarker,
+    userPosition,
+    viewport,
+    ...paddings,
+  });
 
   const openAddLocation = (mode) => navigation.navigate('AddLocation', { mode, camera: camera.getCamera() });
 
@@ -67,7 +81,7 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
       <LocationCallout
         marker={selectedMarker}
         groupId={groupId}
-        maxWidth={getMaxCalloutWidth(viewport)}
+        maxWidth={maxCalloutWidth}
         onPress={() => navigation.navigate('EditLocation', { locationId: selectedMarker.id })}
       />
     ),
@@ -83,7 +97,7 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
           initialCamera={camera.initialCamera}
           markers={markers}
           selectedMarkerId={selectedMarker?.id ?? null}
-          showsLabels={sheetHeight === 0}
+          showsLabels={!isListOpen}
           userPosition={userPosition}
           callout={callout ?? null}
           bottomInset={bottomInset}
@@ -93,16 +107,17 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
         />
       </View>
       <View style={layout.overlay}>
-        {sheetHeight === 0 && (
+        {!isListOpen && (
           <MapFooter
             groupId={groupId}
             onAdd={() => openAddLocation('search')}
             onHeightChange={setFooterHeight}
           />
         )}
-        {!isCovered && (
+        {!isCovered && !(isCramped && selectedMarker) && (
           <MapControls
             groupId={groupId}
+            isOneRow={isCramped}
             mapType={mapType}
             onMapTypeChange={setMapType}
             onFitAll={handleFitAll}

@@ -4,8 +4,9 @@ import { useMapHandle } from '../../components/useMapHandle';
 import {
   getCenteredCamera,
   getFittedCamera,
+  getPannedCamera,
+  getRevealingPan,
   getUncoveredCamera,
-  isInsidePadding,
   NEIGHBOURHOOD_ZOOM,
   STREET_ZOOM,
   WORLD_CAMERA,
@@ -19,28 +20,26 @@ const NEARBY_USER_METERS = 30_000;
  * Returns the camera for a framing: 'markers', 'all' (with the user) or 'automatic' (with the user if a marker is
  * nearby). Returns null if there is nothing to frame.
  */
-function getFramingCamera(framing, { markers, userPosition, viewport, paddings }) {
+function getFramingCamera(framing, { markers, userPosition, viewport, markerPaddings }) {
   if (markers.length === 0) {
-    return userPosition && getCenteredCamera(userPosition, NEIGHBOURHOOD_ZOOM, paddings.marker[0]);
+    return userPosition && getCenteredCamera(userPosition, NEIGHBOURHOOD_ZOOM, markerPaddings[0]);
   }
   const isNearUser = (marker) => getStraightLineMeters(marker, userPosition) < NEARBY_USER_METERS;
   const includesUser =
     userPosition && (framing === 'all' || (framing === 'automatic' && markers.some(isNearUser)));
   const points = includesUser ? [...markers, userPosition] : markers;
-  const [tallCamera, wideCamera] = paddings.marker.map((padding) =>
-    getFittedCamera(points, viewport, padding),
-  );
-  return wideCamera.zoom > tallCamera.zoom ? wideCamera : tallCamera;
+  const cameras = markerPaddings.map((padding) => getFittedCamera(points, viewport, padding));
+  return cameras.reduce((closest, camera) => (camera.zoom > closest.zoom ? camera : closest));
 }
 
 /**
  * Moves the map's camera for the controls and for the store's camera requests. Until the user moves the map, the
  * last framing is kept as the uncovered area changes.
  *
- * @param {{markers, selectedMarker, userPosition, viewport, paddings}} scene
+ * @param {{markers, selectedMarker, userPosition, viewport, markerPaddings, calloutPaddings}} scene
  */
 export function useMapCamera(scene) {
-  const { markers, selectedMarker, userPosition, viewport, paddings } = scene;
+  const { markers, selectedMarker, userPosition, viewport, markerPaddings, calloutPaddings } = scene;
   const cameraRequest = useSelector((state) => state.cameraRequest);
   const { mapRef, moveCamera } = useMapHandle();
   const [initialCamera] = useState(() => getFramingCamera('automatic', scene) ?? WORLD_CAMERA);
@@ -62,18 +61,18 @@ export function useMapCamera(scene) {
     moveCamera(getCenteredCamera(point, Math.max(minZoom, cameraRef.current.zoom), padding));
   }
 
-  /** Moves the map only if the marker's callout would be covered. */
+  /** Moves the map just far enough to uncover the marker's callout. */
   function revealCallout(marker) {
     releaseFraming();
-    const isUncovered = paddings.callout.some((padding) =>
-      isInsidePadding(marker, cameraRef.current, viewport, padding),
-    );
-    if (!isUncovered) centerOn(marker, paddings.callout[0], 0);
+    const [shortestPan] = calloutPaddings
+      .map((padding) => getRevealingPan(marker, cameraRef.current, viewport, padding))
+      .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
+    moveCamera(getPannedCamera(cameraRef.current, shortestPan));
   }
 
   const handleRequest = useEffectEvent(({ locationId }) => {
     const marker = markers.find(({ id }) => id === locationId);
-    if (marker) centerOn(marker, paddings.callout[0], STREET_ZOOM);
+    if (marker) centerOn(marker, calloutPaddings[0], STREET_ZOOM);
     else applyFraming('automatic');
   });
 
@@ -82,7 +81,7 @@ export function useMapCamera(scene) {
     else if (selectedMarker) revealCallout(selectedMarker);
   });
 
-  const { bottom } = paddings.marker[0];
+  const { bottom } = markerPaddings[0];
   const hasUserPosition = userPosition !== null;
   useEffect(() => handleAreaChange(), [viewport.width, viewport.height, bottom, hasUserPosition]);
   useEffect(() => {
@@ -93,9 +92,9 @@ export function useMapCamera(scene) {
     mapRef,
     initialCamera,
     handleCameraChange: (camera) => (cameraRef.current = camera),
-    getCamera: () => getUncoveredCamera(cameraRef.current, paddings.marker[0]),
+    getCamera: () => getUncoveredCamera(cameraRef.current, markerPaddings[0]),
     fitAll: () => applyFraming(framingRef.current === 'all' ? 'markers' : 'all'),
-    locateUser: (point) => centerOn(point, paddings.marker[0], NEIGHBOURHOOD_ZOOM),
+    locateUser: (point) => centerOn(point, markerPaddings[0], NEIGHBOURHOOD_ZOOM),
     revealCallout,
     releaseFraming,
   };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { perform, renderApp } from '../support/renderApp';
+import { openList, perform, renderApp, sortBy } from '../support/renderApp';
 
 function setAppState(status) {
   const [, listener] = AppState.addEventListener.mock.calls.findLast(([eventName]) => eventName === 'change');
@@ -16,4 +16,17 @@ test('permission granted in system settings shows when the app returns', async (
   await setAppState('active');
 
   expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+});
+
+test('the date headers follow the calendar when the app returns a day later', async () => {
+  await renderApp({ sample: 'errands' });
+  await openList();
+  await sortBy('Date added');
+
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+  await setAppState('active');
+
+  expect(screen.queryByText('Today')).toBeNull();
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });

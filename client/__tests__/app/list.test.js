@@ -281,6 +281,18 @@ describe('distances', () => {
   });
 });
 
+test('a swipe that closes another row still keeps the order until it ends', async () => {
+  const { position } = await renderList();
+  await fire(getRow('Gym'), 'swipeableOpenStartDrag');
+  await fire(getRow('Gym'), 'swipeableWillOpen');
+
+  await fire(getRow('Post Office'), 'swipeableOpenStartDrag');
+  await fire(getRow('Gym'), 'swipeableWillClose');
+  await perform(() => position.moveTo(getPointNorth(4000)));
+
+  expect(getRowNames()).toEqual(NEAREST_FIRST);
+});
+
 describe('measuring from a saved location', () => {
   async function measureFrom(name) {
     await press(/Change starting point$/);

@@ -30,6 +30,11 @@ test('a straight line is never the nearest among road distances', () => {
   ]);
 });
 
+test('an outdated distance is never the nearest among current ones', () => {
+  const rows = getRows({ ...buildRoadDistance(800), kind: 'previous' }, buildRoadDistance(900));
+  expect(rows.map(({ badge }) => badge)).toEqual([undefined, undefined]);
+});
+
 test('a straight line shows no difference to a road distance', () => {
   expect(getRows(buildRoadDistance(600), buildStraightDistance(900))[1].travelText).toBe('');
 });

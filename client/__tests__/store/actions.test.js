@@ -97,6 +97,19 @@ describe('a location without an address', () => {
     expect(app.getState().locations.get('pin').address).toBe('Dropped pin');
   });
 
+  test('gets one after it was deleted during its lookup and restored', async () => {
+    const app = await startStore();
+    let answerLookup;
+    app.places.reverseGeocode.mockReturnValueOnce(new Promise((resolve) => (answerLookup = resolve)));
+    await app.actions.createLocation(pin);
+    const undoDeletion = await app.actions.deleteLocation('pin');
+    answerLookup({ address: 'Mill Road' });
+    await advanceTime();
+    await undoDeletion();
+    await advanceTime();
+    expect(app.getState().locations.get('pin').address).toBe('Dropped pin');
+  });
+
   test('is looked up once where there is no address', async () => {
     const app = await startStore();
     app.places.reverseGeocode.mockResolvedValue({ address: '' });
@@ -116,6 +129,13 @@ describe('groups', () => {
   test('deleting the active group activates another', async () => {
     const app = await startErrands();
     await app.actions.deleteGroup('errands');
+    expect(selectActiveGroup(app.getState()).name).toBe('My Locations');
+  });
+
+  test('the group that replaced a deleted active group stays active when another is created', async () => {
+    const app = await startErrands();
+    await app.actions.deleteGroup('errands');
+    await app.actions.createGroup('Aaa');
     expect(selectActiveGroup(app.getState()).name).toBe('My Locations');
   });
 

@@ -48,6 +48,20 @@ describe('when the load fails', () => {
 });
 
 describe('one unreadable key', () => {
+  test('of a group does not turn an edit of its location into a move', async () => {
+    const app = await startWithFaults(buildLineEntries(1), { unreadableKeys: ['group:line'] });
+    await app.actions.updateLocation('line-location-1', { notes: 'Edited', groupId: DEFAULT_GROUP_ID });
+    expect(app.storage.getRecords('location:')).toMatchObject([{ notes: 'Edited', groupId: 'line' }]);
+  });
+
+  test('reports a change to it as not saved, and Retry applies it to the stored value', async () => {
+    const app = await startWithFaults(buildLineEntries(1), { unreadableKeys: ['settings'] });
+    await app.actions.updateSettings({ unit: 'km' });
+    app.storage.faults.unreadableKeys = [];
+    await app.getState().toast.action.onPress();
+    expect(app.storage.getRecords('settings')).toMatchObject([{ unit: 'km', activeGroupId: 'line' }]);
+  });
+
   test('does not take other records with it', async () => {
     const app = await startWithFaults(buildLineEntries(3), { unreadableKeys: ['location:line-location-2'] });
     expect([...app.getState().locations.keys()]).toEqual(['line-location-1', 'line-location-3']);

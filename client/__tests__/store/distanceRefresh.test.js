@@ -253,6 +253,21 @@ describe('a failed batch', () => {
     expect(getStatus(app)).toBe('ready');
   });
 
+  test('is forgotten when its location leaves the group', async () => {
+    const app = await startDeferredLine(1);
+    await failCall(app.calls[0]);
+    const groupId = await app.actions.createGroup('Other');
+    await app.actions.updateLocation('line-location-1', { groupId });
+    expect(getStatus(app)).toBe('ready');
+  });
+
+  test('does not delay the requests of another mode', async () => {
+    const app = await startDeferredLine(1);
+    await failCall(app.calls[0]);
+    await app.actions.updateSettings({ distanceMode: 'walking' });
+    expect(app.calls).toHaveLength(2);
+  });
+
   test('waits for Retry-After, even when the user asks for a retry', async () => {
     const app = await startDeferredLine(3);
     await failCall(app.calls[0], { retryAfterMs: 20_000 });
@@ -339,6 +354,16 @@ describe('permission', () => {
     const app = await startLine(3, { permission: 'blocked' });
     await changeInSystemSettings(app, 'granted');
     expect(countKinds(app)).toEqual({ road: 3 });
+  });
+
+  test('granted: a fix from before a long stay in the background is not used', async () => {
+    const app = await startLine(3);
+    app.actions.setForeground(false);
+    app.position.moveTo(null);
+    await advanceTime(60 * MINUTE_MS);
+    app.actions.setForeground(true);
+    expect(getStatus(app)).toBe('locating');
+    expect(getRequestCount(app)).toBe(1);
   });
 
   test('granted without a fix: the status is locating until the first fix', async () => {

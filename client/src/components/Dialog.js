@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
 
-/** A modal question with two buttons, open while it is mounted. `children` stand below the message. */
+/** A modal question with two buttons, open while it is mounted. `children` are rendered below the message. */
 export function Dialog({
   title,
   message,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { Text } from './Text';
 
-/** Labels a form control. `hint` stands at the end of the label line, and `error` below the control. */
+/** Labels a form control. `hint` is rendered at the end of the label line, and `error` below the control. */
 export function Field({ label, hint, error, children }) {
   return (
     <View style={styles.field}>

@@ -1,45 +1,46 @@
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, spacing } from '../theme/tokens';
-import { useCoverScreen } from './OverlayHost';
+import { layout } from '../theme/layout';
+import { colors, durations, spacing } from '../theme/tokens';
+import { getCoveredProps, useCoverScreen } from './OverlayHost';
+import { useBackHandler } from './useBackHandler';
 
 const ENTERING = FadeIn.duration(durations.short);
 
 /**
- * Dims the screen and shows `children` above the keyboard while it is mounted. The backdrop and Android's back
- * button call `onClose`.
+ * Dims the screen and shows `children` above the keyboard while it is mounted. The backdrop, Android's back button
+ * and a screen reader's escape gesture call `onClose`.
+ *
+ * Paper's Modal cannot hold full-screen content: on iOS its two-layer Surface collapses `flex: 1` and covers the
+ * backdrop.
  */
 export function ModalOverlay({ onClose, style, children }) {
   const insets = useSafeAreaInsets();
-  useCoverScreen();
+  const isCovered = useCoverScreen();
+  useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Animated.View entering={ENTERING} style={StyleSheet.absoluteFill}>
-        <Modal
-          visible
-          onDismiss={onClose}
-          overlayAccessibilityLabel="Dismiss"
-          style={styles.wrapper}
-          contentContainerStyle={styles.content}
+      <Animated.View
+        entering={ENTERING}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+        {...getCoveredProps(isCovered)}
+      >
+        <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[layout.overlay, { paddingTop: insets.top + spacing.sm }, style]}
         >
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[styles.content, { paddingTop: insets.top + spacing.sm }, style]}
-          >
-            {children}
-          </KeyboardAvoidingView>
-        </Modal>
+          {children}
+        </KeyboardAvoidingView>
       </Animated.View>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { marginTop: 0, marginBottom: 0 },
-  content: { flex: 1, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ backdrop: { flex: 1, backgroundColor: colors.scrim } });

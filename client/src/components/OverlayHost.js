@@ -1,36 +1,40 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { layout } from '../theme/layout';
 
-const SetOverlayCountContext = createContext(null);
+const OverlayStackContext = createContext(null);
 
-/** Hosts menus, sheets and dialogs above `children`, which screen readers skip while one is open. */
+/** Returns the view props that make screen readers skip a covered view. */
+export function getCoveredProps(isCovered) {
+  return {
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+  };
+}
+
+/** Hosts menus, sheets and dialogs above `children`. */
 export function OverlayHost({ children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const isCovered = overlayCount > 0;
+  const [overlayIds, setOverlayIds] = useState([]);
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
       <Portal.Host>
-        <View
-          collapsable={false}
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-          style={layout.fill}
-        >
+        <View collapsable={false} style={layout.fill} {...getCoveredProps(overlayIds.length > 0)}>
           {children}
         </View>
       </Portal.Host>
-    </SetOverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
-/** Declares that the calling component covers the screen while it is mounted. */
+/** Declares that the calling component covers the screen. Returns whether a later overlay covers it in turn. */
 export function useCoverScreen() {
-  const setOverlayCount = useContext(SetOverlayCountContext);
+  const overlayId = useId();
+  const { overlayIds, setOverlayIds } = useContext(OverlayStackContext);
   useEffect(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
+  return overlayIds.slice(0, -1).includes(overlayId);
 }

@@ -20,7 +20,7 @@ export function projectToWorld({ latitude, longitude }) {
   return { x: longitude / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 
-export function unprojectFromWorld({ x, y }) {
+function unprojectFromWorld({ x, y }) {
   return {
     latitude: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
     longitude: wrapLongitude((x - 0.5) * 360),

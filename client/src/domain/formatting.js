@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 const UNIT_SCALES = {
   km: { meters: 1000, smallUnit: 'm', smallUnitMeters: 1, smallUnitLimit: 1000 },
@@ -63,5 +64,5 @@ export function formatDay(timestamp, now) {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount <= 0) return 'today';
   if (dayCount === 1) return 'yesterday';
-  return format(date, date.getFullYear() === now.getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+  return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
 }

@@ -10,7 +10,7 @@ export class LimitError extends Error {
   }
 }
 
-export function getUsedCount({ locations, groups, entitlement }, quota) {
+function getUsedCount({ locations, groups, entitlement }, quota) {
   return { locations: locations.size, groups: groups.size, exports: entitlement.exportsUsed }[quota];
 }
 

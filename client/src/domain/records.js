@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const DEFAULT_GROUP_ID = '00000000-0000-4000-8000-000000000000';
-export const MAX_GROUP_NAME_LENGTH = 60;
+const MAX_GROUP_NAME_LENGTH = 60;
 export const MAX_LOCATION_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 2000;
 

@@ -11,7 +11,7 @@ const MIN_BAR_PERCENT = 3;
  */
 export function getRowContent(distance, comparison, unit, isComparing) {
   if (distance === undefined) return {};
-  if (distance.kind === 'origin') return { badge: 'Start' };
+  if (distance.kind === 'origin') return { badge: 'Start', isOrigin: true };
 
   const extraMeters = getExtraMeters(distance, comparison);
   const durationText = distance.seconds !== null && formatDuration(distance.seconds);

@@ -1,14 +1,16 @@
 import { create as createHttpClient } from 'axios';
 import { z } from 'zod';
 
+import { pointSchema } from '../domain/records';
+
 const TIMEOUT_MS = 8000;
 
 const searchResponseSchema = z.array(
   z.object({
     name: z.string(),
     address: z.string(),
-    lat: z.number().min(-90).max(90),
-    lng: z.number().min(-180).max(180),
+    lat: pointSchema.shape.latitude,
+    lng: pointSchema.shape.longitude,
     sourceRef: z.string(),
   }),
 );

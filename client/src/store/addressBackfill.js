@@ -6,7 +6,7 @@ const RETRY_DELAY_MS = 60_000;
 
 /** Looks up, one at a time, the address of each location that was saved without one. */
 export function startAddressBackfill(store, database, places) {
-  const answeredIds = new Set();
+  const addresslessIds = new Set();
   const retryTimer = createTimer(fillAddresses);
   let isFilling = false;
   let isStopped = false;
@@ -14,7 +14,7 @@ export function startAddressBackfill(store, database, places) {
   function findNextLocation() {
     const { locations, isOnline, isForeground } = store.getState();
     if (isStopped || !isOnline || !isForeground) return undefined;
-    return [...locations.values()].find(({ id, address }) => address === '' && !answeredIds.has(id));
+    return [...locations.values()].find(({ id, address }) => address === '' && !addresslessIds.has(id));
   }
 
   async function fillAddress({ id, latitude, longitude }) {
@@ -22,7 +22,7 @@ export function startAddressBackfill(store, database, places) {
     await database.commit(({ locations }) =>
       address !== '' && locations.has(id) ? { locations: [{ ...locations.get(id), address }] } : null,
     );
-    answeredIds.add(id);
+    if (address === '') addresslessIds.add(id);
   }
 
   async function fillAddresses() {

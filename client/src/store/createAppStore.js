@@ -51,7 +51,7 @@ export function createAppStore(services) {
   const { storage, position, places, network, billing, device } = services;
   const store = createStore(subscribeWithSelector(buildInitialState));
   const database = createDatabase(store, storage);
-  const feedbackActions = createFeedbackActions(store);
+  const feedbackActions = createFeedbackActions(store, loadRecords);
   const positionTracking = createPositionTracking(store, position);
   const distanceRefresh = createDistanceRefresh(store, services);
 
@@ -68,7 +68,7 @@ export function createAppStore(services) {
   }
 
   async function loadRecords() {
-    const isSupported = await database.load(device.getRegion());
+    const isSupported = await database.loadRecords(device.getRegion());
     store.setState({ loadStatus: isSupported ? 'ready' : 'newerFormat' });
   }
 
@@ -101,7 +101,7 @@ export function createAppStore(services) {
     setForeground: (isForeground) => store.setState({ isForeground }),
     requestPermission: positionTracking.requestPermission,
     enableLocation: positionTracking.enableLocation,
-    retryDistances: distanceRefresh.retry,
+    retryDistances: distanceRefresh.retryRequests,
   };
 
   return { store, actions, start };

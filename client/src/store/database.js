@@ -1,5 +1,11 @@
 import { assertQuota } from '../domain/limits';
-import { entitlementSchema, groupSchema, locationSchema, settingsSchema } from '../domain/records';
+import {
+  DEFAULT_GROUP_ID,
+  entitlementSchema,
+  groupSchema,
+  locationSchema,
+  settingsSchema,
+} from '../domain/records';
 import { loadData } from './loadData';
 import { ENTITLEMENT_KEY, getGroupKey, getLocationKey, SETTINGS_KEY } from './storageKeys';
 
@@ -10,6 +16,13 @@ export class StorageWriteError extends Error {
   constructor(cause) {
     super('The storage rejected a write', { cause });
     this.name = 'StorageWriteError';
+  }
+}
+
+export class ProtectedKeyError extends Error {
+  constructor(keys) {
+    super(`The keys ${keys.join(', ')} were not read, so they are not written`);
+    this.name = 'ProtectedKeyError';
   }
 }
 
@@ -58,24 +71,36 @@ function getRemovedKeys({ removedGroupIds, removedLocationIds }) {
 }
 
 /**
- * Keeps the stored part of `store` and `storage` in step. Operations run one at a time, and `buildChange`
+ * Synchronises the stored part of `store` with `storage`. Operations run one at a time, and `buildChange`
  * receives the state that the previous operation left; it may return null for no change.
  */
 export function createDatabase(store, storage) {
   let lastOperation = Promise.resolve();
   let protectedKeys = new Set();
   let pendingEntries = [];
+  let unreadGroupIds = new Map();
 
-  function enqueue(operation) {
+  function enqueueOperation(operation) {
     const result = lastOperation.then(operation);
     lastOperation = result.catch(() => {});
     return result;
   }
 
-  async function write(entries, removedKeys) {
+  /** A location that appears in the default group only because its own is unreadable stays stored in its own. */
+  function restoreUnreadGroupId(record) {
+    const isDisplaced = record.groupId === DEFAULT_GROUP_ID && unreadGroupIds.has(record.id);
+    return isDisplaced ? { ...record, groupId: unreadGroupIds.get(record.id) } : record;
+  }
+
+  async function writeKeys(entries, removedKeys) {
+    const changedKeys = [...entries.map(([key]) => key), ...removedKeys];
+    // A protected key that only accompanies others, such as a location's group, is skipped.
+    if (changedKeys.length > 0 && changedKeys.every((key) => protectedKeys.has(key))) {
+      throw new ProtectedKeyError(changedKeys);
+    }
     const writableEntries = [...new Map([...pendingEntries, ...entries])]
       .filter(([key]) => !protectedKeys.has(key))
-      .map(([key, value]) => [key, JSON.stringify(value)]);
+      .map(([key, value]) => [key, JSON.stringify(restoreUnreadGroupId(value))]);
     const removableKeys = removedKeys.filter((key) => !protectedKeys.has(key));
     try {
       if (writableEntries.length > 0) await storage.multiSet(writableEntries);
@@ -87,14 +112,14 @@ export function createDatabase(store, storage) {
   }
 
   /** Resolves whether this format version can open the stored data. */
-  function load(region) {
-    return enqueue(async () => {
+  function loadRecords(region) {
+    return enqueueOperation(async () => {
       const result = await loadData(storage, region);
       if (result === null) return false;
-      ({ protectedKeys, pendingEntries } = result);
+      ({ protectedKeys, pendingEntries, unreadGroupIds } = result);
       store.setState({ ...result.data, loadProblem: result.loadProblem });
       // After a failure the defaults stay pending, and the next write reports its own error.
-      await write([], []).catch(() => {});
+      await writeKeys([], []).catch(() => {});
       return true;
     });
   }
@@ -104,7 +129,7 @@ export function createDatabase(store, storage) {
    * locations; `isUndo` exempts a change that only reverses the one before it.
    */
   function commit(buildChange, { isUndo = false } = {}) {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       const data = store.getState();
       const change = validateChange(buildChange(data) ?? {});
       const updatedData = applyChange(data, change);
@@ -112,19 +137,19 @@ export function createDatabase(store, storage) {
         assertQuota(data, 'groups', updatedData.groups.size - data.groups.size);
         assertQuota(data, 'locations', updatedData.locations.size - data.locations.size);
       }
-      await write(getEntries(change), getRemovedKeys(change));
+      await writeKeys(getEntries(change), getRemovedKeys(change));
       store.setState(updatedData);
     });
   }
 
   /** Shows a change that adds no record, then writes it, so that it takes effect even if storage is full. */
   function commitOptimistically(buildChange) {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       const change = validateChange(buildChange(store.getState()) ?? {});
       store.setState(applyChange(store.getState(), change));
-      await write(getEntries(change), []);
+      await writeKeys(getEntries(change), []);
     });
   }
 
-  return { load, commit, commitOptimistically };
+  return { loadRecords, commit, commitOptimistically };
 }

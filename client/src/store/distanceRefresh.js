@@ -57,7 +57,7 @@ function buildEntry(location, result, { origin, mode, plannedAt }) {
   };
 }
 
-/** Keeps the road distances of the measured group fresh. The rules are in docs/distances.md. */
+/** Keeps the road distances of the measured group fresh. The rules are in docs/list.md. */
 export function createDistanceRefresh(store, { places, storage }) {
   const publisher = createRoutingPublisher(store, storage);
   const expiryTimer = createTimer(planRequests);
@@ -71,9 +71,11 @@ export function createDistanceRefresh(store, { places, storage }) {
     const identity = selectRefreshIdentity(store.getState());
     if (!shallow(identity, refresh?.identity)) {
       refresh = { identity, requestedIds: new Set() };
-      publisher.clearFailures();
+      publisher.retainFailures([]);
+      backoffTimer.stop();
     }
-    publisher.publish();
+    publisher.retainFailures(selectNearestFirst(store.getState()));
+    publisher.publishResults();
 
     const state = store.getState();
     const { origin, mode, entriesById, now } = selectLiveMeasurement(state, selectMeasuredGroupId(state));
@@ -129,7 +131,7 @@ export function createDistanceRefresh(store, { places, storage }) {
       publisher.addFailures(batch.map(({ id }) => id));
     }
     sendBatches();
-    if (inFlightCount === 0) publisher.publish();
+    if (inFlightCount === 0) publisher.publishResults();
   }
 
   function startBackoff() {
@@ -139,7 +141,7 @@ export function createDistanceRefresh(store, { places, storage }) {
   }
 
   /** Skips the backoff. A wait that the server asked for with Retry-After still holds. */
-  function retry() {
+  function retryRequests() {
     backoffTimer.stop();
     planRequests();
   }
@@ -151,7 +153,7 @@ export function createDistanceRefresh(store, { places, storage }) {
     });
     const unsubscribeReconnect = store.subscribe(
       (state) => state.isOnline,
-      (isOnline) => isOnline && retry(),
+      (isOnline) => isOnline && retryRequests(),
     );
     return () => {
       unsubscribePlan();
@@ -161,5 +163,5 @@ export function createDistanceRefresh(store, { places, storage }) {
     };
   }
 
-  return { start, retry };
+  return { start, retryRequests };
 }

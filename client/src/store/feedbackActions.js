@@ -1,7 +1,7 @@
 import { LimitError } from '../domain/limits';
-import { StorageWriteError } from './database';
+import { ProtectedKeyError, StorageWriteError } from './database';
 
-export function createFeedbackActions(store) {
+export function createFeedbackActions(store, reloadRecords) {
   let toastCount = 0;
 
   /** @param {{label: string, onPress: Function}} [action] */
@@ -40,6 +40,11 @@ export function createFeedbackActions(store) {
         openUpgrade({ quota: error.quota, onUnlocked: retry });
       } else if (error instanceof StorageWriteError) {
         showToast('Couldn’t save. Your phone’s storage may be full.', { label: 'Retry', onPress: retry });
+      } else if (error instanceof ProtectedKeyError) {
+        showToast('Couldn’t save, because some saved data couldn’t be opened.', {
+          label: 'Retry',
+          onPress: () => reloadRecords().then(retry),
+        });
       } else {
         throw error;
       }

@@ -104,6 +104,7 @@ function buildData(recordsByKey, region) {
  *
  * - `protectedKeys` must not be written: their values could not be read or backed up.
  * - `pendingEntries` are the defaults that are not stored yet.
+ * - `unreadGroupIds` maps a location's id to the id of its group, where that group's key is protected.
  * - `loadProblem` is null or `{hasUnreadableKeys, damagedKeys}`; a damaged value is reported once.
  */
 export async function loadData(storage, region) {
@@ -126,6 +127,11 @@ export async function loadData(storage, region) {
     if (backupResult !== 'alreadyCopied') damagedKeys.push(key);
   }
 
+  const unreadGroupIds = new Map(
+    [...recordsByKey.values()]
+      .filter(({ groupId }) => protectedKeys.has(getGroupKey(groupId)))
+      .map(({ id, groupId }) => [id, groupId]),
+  );
   const data = buildData(recordsByKey, region);
   const hasUnreadableKeys = unreadableKeys.length > 0;
   // A default group that only stands in for unreadable groups is not stored until the user changes it.
@@ -134,5 +140,5 @@ export async function loadData(storage, region) {
     [DEFAULT_GROUP_KEY, hasUnreadableKeys ? undefined : data.groups.get(DEFAULT_GROUP_ID)],
   ].filter(([key, value]) => value !== undefined && !recordsByKey.has(key));
   const loadProblem = hasUnreadableKeys || damagedKeys.length > 0 ? { hasUnreadableKeys, damagedKeys } : null;
-  return { data, protectedKeys, pendingEntries, loadProblem };
+  return { data, protectedKeys, pendingEntries, unreadGroupIds, loadProblem };
 }

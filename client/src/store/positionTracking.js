@@ -4,6 +4,7 @@ import { createTimer } from './timer';
 
 const REST_DURATION_MS = 30_000;
 const REST_RADIUS_METERS = 25;
+const MAX_UNWATCHED_FIX_AGE_MS = 5 * 60 * 1000;
 
 /**
  * Follows the permission and the user's position while the app is in the foreground.
@@ -15,6 +16,7 @@ export function createPositionTracking(store, position) {
   const restTimer = createTimer(() => store.setState({ isMoving: false }));
   let restPosition = null;
   let stopWatching = null;
+  let stoppedAt = Date.now();
 
   function handlePosition(userPosition) {
     const state = store.getState();
@@ -42,6 +44,8 @@ export function createPositionTracking(store, position) {
 
   function setWatching(isWatching) {
     stopWatching?.();
+    if (!isWatching) stoppedAt = Date.now();
+    else if (Date.now() - stoppedAt > MAX_UNWATCHED_FIX_AGE_MS) store.setState({ userPosition: null });
     stopWatching = isWatching ? position.watchPosition(handlePosition) : null;
   }
 

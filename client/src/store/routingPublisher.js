@@ -9,22 +9,21 @@ const WRITE_DELAY_MS = 2000;
  * markers, so the results of a long refresh are collected and published at intervals.
  */
 export function createRoutingPublisher(store, storage) {
-  const publishTimer = createTimer(publish);
+  const publishTimer = createTimer(publishResults);
   const writeTimer = createTimer(() => {
     const { routing, locations } = store.getState();
     writeCache(storage, routing.cache, locations);
   });
-  const failedIds = new Set();
+  let failedIds = new Set();
   let pendingEntries = [];
 
-  function publish() {
+  function publishResults() {
     publishTimer.stop();
-    const { routing, locations } = store.getState();
+    const { routing } = store.getState();
     const cache = addCacheEntries(routing.cache, pendingEntries);
     if (pendingEntries.length > 0) writeTimer.start(WRITE_DELAY_MS);
     pendingEntries = [];
-    const existingFailedIds = new Set([...failedIds].filter((id) => locations.has(id)));
-    store.setState({ routing: { cache, failedIds: existingFailedIds, checkedAt: Date.now() } });
+    store.setState({ routing: { cache, failedIds: new Set(failedIds), checkedAt: Date.now() } });
   }
 
   function schedulePublish() {
@@ -32,7 +31,7 @@ export function createRoutingPublisher(store, storage) {
   }
 
   return {
-    publish,
+    publishResults,
     addEntries(entries) {
       pendingEntries.push(...entries);
       entries.forEach(({ locationId }) => failedIds.delete(locationId));
@@ -42,7 +41,10 @@ export function createRoutingPublisher(store, storage) {
       locationIds.forEach((id) => failedIds.add(id));
       schedulePublish();
     },
-    clearFailures: () => failedIds.clear(),
+    /** Forgets the failures of every location that is not one of `locations`. */
+    retainFailures(locations) {
+      failedIds = new Set(locations.map(({ id }) => id).filter((id) => failedIds.has(id)));
+    },
     stop() {
       publishTimer.stop();
       writeTimer.stop();

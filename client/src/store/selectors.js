@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { createSelector } from 'reselect';
 
 import { compareDistances } from '../domain/comparison';
@@ -11,16 +12,24 @@ import { getCachedEntries } from './distanceCache';
 const NO_LOCATIONS = [];
 const NO_DISTANCES = new Map();
 
+/** The start of the local day. `checkedAt` advances on each return to the app and at least every 15 minutes. */
+export function selectToday(state) {
+  return startOfDay(state.routing.checkedAt).getTime();
+}
+
 export const selectSortedGroups = createSelector(
   [(state) => state.groups, (state) => state.settings.groupSort],
   (groups, groupSort) => sortGroups(groups.values(), groupSort),
 );
 
+/** The oldest group replaces a deleted active group, because no later change alters which one that is. */
 export function selectActiveGroup(state) {
-  return state.groups.get(state.settings.activeGroupId) ?? selectSortedGroups(state)[0];
+  return (
+    state.groups.get(state.settings.activeGroupId) ?? sortGroups(state.groups.values(), 'dateAdded').at(-1)
+  );
 }
 
-export const selectLocationsByGroupId = createSelector([(state) => state.locations], (locations) => {
+const selectLocationsByGroupId = createSelector([(state) => state.locations], (locations) => {
   const locationsByGroupId = new Map();
   locations.forEach((location) => {
     if (!locationsByGroupId.has(location.groupId)) locationsByGroupId.set(location.groupId, []);

@@ -5,7 +5,7 @@ import { typography } from './tokens';
 // The app applies the system's text size itself, so that a list knows its row heights before layout.
 
 /** Content follows the system up to 200%. Bars and floating controls stop earlier, to leave room for it. */
-export const MAX_CONTENT_SCALE = 2;
+const MAX_CONTENT_SCALE = 2;
 export const MAX_CONTROL_SCALE = 1.3;
 
 const FontScaleContext = createContext(1);

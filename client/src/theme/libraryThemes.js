@@ -21,7 +21,6 @@ export const paperTheme = {
     inverseSurface: colors.toast,
     inverseOnSurface: colors.onPrimary,
     inversePrimary: colors.toastAction,
-    backdrop: colors.scrim,
     elevation: Object.fromEntries(
       Object.keys(MD3LightTheme.colors.elevation).map((level) => [level, colors.surface]),
     ),

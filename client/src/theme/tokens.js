@@ -52,7 +52,7 @@ export const typography = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
-export const radii = { small: 8, control: 12, card: 16, sheet: 20, pill: 999 };
+export const radii = { control: 12, card: 16, sheet: 20, pill: 999 };
 
 export const sizes = { touchTarget: 44, control: 48, tabBar: 58, icon: 22, smallIcon: 16 };
 

@@ -39,10 +39,12 @@ function useDistanceTexts(location) {
   if (origin.locationId === location.id)
     return { title: 'Starting point', icon: 'flag', detail: 'Distances start here' };
   const distance = knownDistance ?? getStraightDistance(origin, location);
+  const modeOption = findOption(DISTANCE_MODE_OPTIONS, mode);
+  const travel = formatTravel(distance, measurement);
   return {
     title: formatMeasuredDistance(distance, unit),
-    icon: findOption(DISTANCE_MODE_OPTIONS, mode).icon,
-    detail: formatTravel(distance, measurement),
+    icon: modeOption.icon,
+    detail: distance.kind === 'straight' ? `${modeOption.label} · ${travel}` : travel,
   };
 }
 

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   // The handle's touch target starts above the sheet's edge.
-  header: { marginTop: -HANDLE_OVERHANG },
+  header: { marginTop: -HANDLE_OVERHANG, pointerEvents: 'box-none' },
   handleTarget: {
     width: 96,
     alignSelf: 'center',

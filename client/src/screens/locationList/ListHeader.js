@@ -83,6 +83,8 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+    // On Android a view without a background is not a touch target for the sheet's drag.
+    backgroundColor: colors.surface,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

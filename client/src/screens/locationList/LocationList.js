@@ -11,6 +11,7 @@ import {
   selectDistances,
   selectMeasurement,
   selectNumbersById,
+  selectToday,
 } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import { colors, durations, spacing } from '../../theme/tokens';
@@ -40,13 +41,14 @@ export function LocationList({ groupId, sortMode, locations, query, onCommand })
   const originName = useSelector((state) => selectMeasurement(state, groupId).origin?.name);
   const unit = useSelector((state) => state.settings.unit);
   const selectedId = useSelector((state) => state.selectedLocationId);
+  const today = useSelector(selectToday);
   const { rowHeight, sectionHeight } = useItemHeights();
   const distanceHold = useDistanceHold(groupId);
   const handleRowOpen = useSingleOpenRow();
 
   const items = useMemo(
-    () => (sortMode === 'dateAdded' ? insertDateHeaders(locations, new Date()) : locations),
-    [locations, sortMode],
+    () => (sortMode === 'dateAdded' ? insertDateHeaders(locations, today) : locations),
+    [locations, sortMode, today],
   );
   const getItemLayout = useMemo(
     () => buildItemLayoutGetter(items, rowHeight, sectionHeight),

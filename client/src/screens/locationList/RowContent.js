@@ -37,9 +37,9 @@ export function RowContent({
   travelText,
   barFraction,
   isOutdated,
+  isOrigin,
 }) {
   const isStacked = useIsLargeText();
-  const isOrigin = badge === 'Start';
   const badgeElement = badge && <Badge label={badge} color={isOrigin ? 'primary' : 'accent'} />;
   const distanceElement = distanceText && (
     <View style={isStacked ? styles.stackedDistance : styles.distance}>

@@ -22,7 +22,7 @@ export function SwipeableRow({ isRaised, distanceHold, onOpen, onCommand, childr
 
   function handleDragStart() {
     setIsRevealed(true);
-    distanceHold.hold('swipe');
+    distanceHold.hold(swipeableRef);
     onOpen(swipeableRef);
   }
 
@@ -62,8 +62,8 @@ export function SwipeableRow({ isRaised, distanceHold, onOpen, onCommand, childr
       containerStyle={isRaised && styles.raised}
       onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableCloseStartDrag={handleDragStart}
-      onSwipeableWillOpen={() => distanceHold.release('swipe')}
-      onSwipeableWillClose={() => distanceHold.release('swipe')}
+      onSwipeableWillOpen={() => distanceHold.release(swipeableRef)}
+      onSwipeableWillClose={() => distanceHold.release(swipeableRef)}
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {children}

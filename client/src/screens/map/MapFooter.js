@@ -15,7 +15,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 /** What floats at the bottom of the map while the list is closed. */
 export function MapFooter({ groupId, onAdd, onHeightChange }) {
   const isEmpty = useSelector(selectGroupLocations, groupId).length === 0;
-  const isRoomy = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const showsIllustration = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
   function handleLayout({ nativeEvent }) {
     // A screen that is hidden behind another one can report an empty layout.
@@ -27,9 +27,9 @@ export function MapFooter({ groupId, onAdd, onHeightChange }) {
       {isEmpty ? (
         <View style={layout.floatingCard}>
           <EmptyState
-            icon={isRoomy ? 'location' : undefined}
+            icon={showsIllustration ? 'location' : undefined}
             title="No locations yet"
-            message={isRoomy ? 'Save a few places to see which one is closest.' : undefined}
+            message={showsIllustration ? 'Save a few places to see which one is closest.' : undefined}
           >
             <Button label="Add" icon="add" onPress={onAdd} />
           </EmptyState>

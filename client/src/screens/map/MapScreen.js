@@ -36,7 +36,7 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
   const isListOpen = sheetHeight > 0;
   const bottomInset = sheetHeight || footerHeight;
   const selectedMarker = markers.find((marker) => marker.id === selectedId);
-  const { isCramped, maxCalloutWidth, ...paddings } = getMapLayout({
+  const { isCompact, maxCalloutWidth, ...paddings } = getMapLayout({
     viewport,
     topInset: insets.top,
     bottomInset,
@@ -114,10 +114,10 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
             onHeightChange={setFooterHeight}
           />
         )}
-        {!isCovered && !(isCramped && selectedMarker) && (
+        {!isCovered && !(isCompact && selectedMarker) && (
           <MapControls
             groupId={groupId}
-            isOneRow={isCramped}
+            isOneRow={isCompact}
             mapType={mapType}
             onMapTypeChange={setMapType}
             onFitAll={handleFitAll}

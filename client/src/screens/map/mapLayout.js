@@ -13,8 +13,8 @@ const MAX_CALLOUT_WIDTH = 300;
 /**
  * Divides the map between the controls and the markers.
  *
- * - `isCramped`: the open list leaves no room for the control columns, so the controls form one row, which gives
- *   way to a callout.
+ * - `isCompact`: the open list leaves no room for the control columns, so the controls form one row, which is
+ *   hidden while a callout is open.
  * - `markerPaddings`: where a marker is clear of the controls, as a tall area between the control columns and,
  *   if there is room, a wide area below them.
  * - `calloutPaddings`: the same, with room for the marker's callout.
@@ -22,8 +22,8 @@ const MAX_CALLOUT_WIDTH = 300;
 export function getMapLayout({ viewport, topInset, bottomInset, isListOpen, fontScale }) {
   const calloutHeight = CALLOUT_HEIGHT * Math.max(1, fontScale);
   const requiredHeight = CONTROL_ROW_HEIGHT + Math.max(RAIL_HEIGHT, calloutHeight) + MARKER_CLEARANCE;
-  const isCramped = isListOpen && viewport.height - topInset - bottomInset < requiredHeight;
-  const columnWidth = isCramped ? spacing.lg : CONTROL_COLUMN_WIDTH;
+  const isCompact = isListOpen && viewport.height - topInset - bottomInset < requiredHeight;
+  const columnWidth = isCompact ? spacing.lg : CONTROL_COLUMN_WIDTH;
   const maxCalloutWidth = Math.min(MAX_CALLOUT_WIDTH, viewport.width - 2 * (columnWidth + spacing.xs));
 
   function buildPaddings(topClearance, sideClearance) {
@@ -37,9 +37,9 @@ export function getMapLayout({ viewport, topInset, bottomInset, isListOpen, font
   }
 
   return {
-    isCramped,
+    isCompact,
     maxCalloutWidth,
     markerPaddings: buildPaddings(CONTROL_ROW_HEIGHT + MARKER_CLEARANCE, MARKER_CLEARANCE),
-    calloutPaddings: buildPaddings((isCramped ? 0 : CONTROL_ROW_HEIGHT) + calloutHeight, maxCalloutWidth / 2),
+    calloutPaddings: buildPaddings((isCompact ? 0 : CONTROL_ROW_HEIGHT) + calloutHeight, maxCalloutWidth / 2),
   };
 }

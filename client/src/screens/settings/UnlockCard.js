@@ -29,7 +29,7 @@ export function UnlockCard() {
   const { openUpgrade, restorePurchase, showToast } = useActions();
   const [runTask, isRestoring] = useExclusiveTask();
 
-  async function restore() {
+  async function handleRestore() {
     const outcome = await restorePurchase();
     if (outcome !== 'purchased') showToast(BILLING_MESSAGES[outcome]);
   }
@@ -63,7 +63,7 @@ export function UnlockCard() {
           label="Restore"
           variant="outlined"
           isBusy={isRestoring}
-          onPress={() => runTask(restore)}
+          onPress={() => runTask(handleRestore)}
           style={layout.grow}
         />
       </View>

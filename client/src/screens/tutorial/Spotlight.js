@@ -10,13 +10,13 @@ function buildHolePath({ left, top, width, height }) {
   const radius = radii.sheet;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;
-  const corner = (x, y) => `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
+  const buildCornerArc = (x, y) => `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
   return [
     `M${left + radius} ${top}`,
-    `h${innerWidth}${corner(1, 1)}`,
-    `v${innerHeight}${corner(-1, 1)}`,
-    `h${-innerWidth}${corner(-1, -1)}`,
-    `v${-innerHeight}${corner(1, -1)}Z`,
+    `h${innerWidth}${buildCornerArc(1, 1)}`,
+    `v${innerHeight}${buildCornerArc(-1, 1)}`,
+    `h${-innerWidth}${buildCornerArc(-1, -1)}`,
+    `v${-innerHeight}${buildCornerArc(1, -1)}Z`,
   ].join('');
 }
 

@@ -11,7 +11,7 @@ const MAX_WIDTH = 310;
 const GAP = 16;
 const TIP_SIZE = 16;
 
-/** Places the card on the roomier side of the spotlight, with its tip towards the spotlight's centre. */
+/** Places the card on the side of the spotlight with more space, with its tip towards the spotlight's centre. */
 function getPlacement(frame, overlaySize, insets) {
   const centerX = frame.left + frame.width / 2;
   const width = Math.min(MAX_WIDTH, overlaySize.width - 2 * spacing.lg);

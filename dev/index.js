@@ -2,12 +2,12 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../client/src/App';
 import { isPhoneWindow, PhoneFrame } from './PhoneFrame';
+import { emulatePhoneGestures } from './phoneGestures';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
-import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 function startApp() {
-  suppressClickAfterDrag();
+  emulatePhoneGestures();
   const services = createPreviewServices(parsePreviewOptions(window.location.search));
   const { places, position, network, billing, mapsApps } = services;
   globalThis.nearmarkPreview = { places, position, network, billing, mapsApps };

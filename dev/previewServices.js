@@ -12,14 +12,29 @@ import { createFakePlaces } from './standIns/places';
 import { createFakePosition } from './standIns/position';
 import { createMemoryStorage } from './standIns/storage';
 
+const PERMISSION_KEY = 'previewPermission';
+
 function createPlaces({ api = process.env.EXPO_PUBLIC_PREVIEW_API_URL, routing }, network) {
   const places = api ? createHttpPlaces({ baseUrl: api }) : createFakePlaces({ network });
   if (routing !== 'failed') return places;
   return { ...places, getDistances: () => Promise.reject(new Error('The URL has routing=failed.')) };
 }
 
-function createPosition({ sample, permission = sample ? 'granted' : 'askable', position }) {
-  return createFakePosition({ permission: permission === 'denied' ? 'blocked' : permission, position });
+function createPosition({ sample, permission, position }) {
+  const defaultPermission = sample ? 'granted' : (window.localStorage.getItem(PERMISSION_KEY) ?? 'askable');
+  const fakePosition = createFakePosition({
+    permission: permission === 'denied' ? 'blocked' : (permission ?? defaultPermission),
+    position,
+  });
+  return {
+    ...fakePosition,
+    // A phone remembers the answer across launches.
+    async requestPermission() {
+      const answer = await fakePosition.requestPermission();
+      window.localStorage.setItem(PERMISSION_KEY, answer);
+      return answer;
+    },
+  };
 }
 
 function createStorage(options) {

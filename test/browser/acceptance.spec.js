@@ -130,6 +130,7 @@ test('acceptance 10: a copy in another group is independent of its original', as
   await app.press('Copy to group');
   await app.press(/^My Locations/, 'checkbox');
   await app.press('Copy to 1 group');
+  await expect(app.getText('Copied to “My Locations”')).toBeVisible();
   await app.getField('Name').fill('Climbing wall');
   await app.press('Save');
   await expect(app.getControl('Marker 4: Climbing wall')).toBeVisible();

@@ -90,3 +90,16 @@ test('fit all keeps the markers between the top controls and the open list', asy
   await expectAbove(app, app.getControl(/^Switch group/), app.getControl(/^Marker 6/));
   await expectAbove(app, app.getControl(/^Marker 5/), app.getControl('Expand list'));
 });
+
+test('the second tap of a double tap on a sheet’s button does not reach the tab bar', async ({ app }) => {
+  await app.open({ sample: 'errands' });
+  await app.openFullList();
+  await app.getRow('Post Office').click({ delay: 900 });
+  await app.press('Copy to group');
+  await app.press(/^My Locations/, 'checkbox');
+
+  await app.getControl('Copy to 1 group').dblclick({ delay: 30 });
+
+  await expect(app.getText('Copied to “My Locations”')).toBeVisible();
+  await expect(app.getControl('Map', 'tab')).toHaveAttribute('aria-selected', 'true');
+});

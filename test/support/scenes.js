@@ -75,6 +75,7 @@ const LIST_SCENES = [
   ],
   ['list-sort-menu', { ...ERRANDS, permission: 'denied' }, chain(openFullList, press(/^Sort:/))],
   ['list-no-match', ERRANDS, chain(openList, fill('Filter by name or address', 'zebra'))],
+  ['list-other-groups', ERRANDS, chain(openList, fill('Filter by name or address', 'alder'))],
   ['list-empty', {}, chain(press('Skip'), openList)],
   ['list-routing-failed', { ...ERRANDS, routing: 'failed' }, openFullList],
   ['list-locating', { ...ERRANDS, position: 'none' }, openFullList],
@@ -108,6 +109,25 @@ const EDITING_SCENES = [
   ['add', ERRANDS, press('Add location')],
   ['add-results', ERRANDS, search('coffee')],
   ['add-preview', ERRANDS, chain(search('coffee'), press(/^Blue Kettle/))],
+  [
+    'add-street-only',
+    ERRANDS,
+    chain(
+      evaluate(() => {
+        const street = {
+          name: 'Mill Road',
+          address: 'Mill Road, Riverton',
+          lat: 45.5,
+          lng: -122.69,
+          sourceRef: 'street',
+        };
+        globalThis.nearmarkPreview.places.searchPlaces = async () => [street];
+      }),
+      search('99 Mill Road'),
+      press(/^Mill Road/),
+    ),
+  ],
+  ['add-saved', ERRANDS, (app) => app.addBySearch('kettle', 'Blue Kettle')],
   ['add-no-results', ERRANDS, search('zebra')],
   ['add-offline', { ...ERRANDS, network: 'offline' }, search('coffee')],
   ['add-coordinates', ERRANDS, search('48.8584, 2.2945')],

@@ -93,6 +93,20 @@ describe('search', () => {
     expect(screen.getByText('Daybreak Roasters')).toBeOnTheScreen();
   });
 
+  test('says that a house number is not on the map, and offers to move the pin', async () => {
+    const { places } = await renderSearch();
+    places.searchPlaces.mockResolvedValue([
+      { ...FAKE_PLACES[1], name: 'Mill Road', address: 'Mill Road, Riverton' },
+    ]);
+    await typeText(SEARCH_LABEL, '99 Mill Road');
+    await press(/^Mill Road, Street only/);
+    expect(screen.getByText(/^No\. 99 isn’t on the map/)).toBeOnTheScreen();
+
+    await press('Move pin');
+
+    expect(places.reverseGeocode).toHaveBeenLastCalledWith(FAKE_PLACES[1].lat, FAKE_PLACES[1].lng);
+  });
+
   test('Save opens the form prefilled', async () => {
     await renderSearch();
     await typeText(SEARCH_LABEL, 'kettle');

@@ -88,6 +88,20 @@ test('a double tap on Save writes a new location once', async () => {
   expect(storage.writtenKeys.filter((key) => key.startsWith('location:'))).toHaveLength(1);
 });
 
+test('a copy takes what the form shows, before it is saved', async () => {
+  const { storage } = await renderDetails();
+  await typeText('Notes', 'Lane 3');
+
+  await press('Copy to group');
+  await press(/^My Locations/);
+  await press('Copy to 1 group');
+
+  expect(storage.getRecords('location:').at(-1)).toMatchObject({
+    notes: 'Lane 3',
+    groupId: DEFAULT_GROUP_ID,
+  });
+});
+
 describe('when storage is full', () => {
   async function failToSave() {
     const services = await renderDetails();

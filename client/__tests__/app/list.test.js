@@ -74,6 +74,12 @@ describe('the sheet', () => {
     expect(getRows()).toEqual([]);
   });
 
+  test('closes when the Map tab is tapped again', async () => {
+    await renderList();
+    await press('Map');
+    expect(getRows()).toEqual([]);
+  });
+
   test('closes with a screen-reader action', async () => {
     await renderList();
     await performAccessibilityAction(screen.getByLabelText('Expand list'), 'close');
@@ -218,6 +224,23 @@ describe('the filter', () => {
     await renderList();
     await typeText(FILTER_LABEL, 'PHARM');
     expect(screen.getByTestId('filter-match')).toHaveTextContent('Pharm');
+  });
+
+  test('finds a location in another group and shows it there', async () => {
+    await renderList();
+    await typeText(FILTER_LABEL, 'dental');
+
+    await press(/^Maple Dental, My Locations/);
+
+    expect(screen.getByLabelText(/^My Locations, 8 locations/)).toBeOnTheScreen();
+    expect(getRow('Maple Dental')).toBeSelected();
+  });
+
+  test('is cleared when a location is added, so that its row shows', async () => {
+    await renderList();
+    await typeText(FILTER_LABEL, 'gym');
+    await addBySearch('kettle', 'Blue Kettle');
+    expect(getRowNames()).toContain('Blue Kettle Café');
   });
 
   test('has an empty state that leads back to all rows', async () => {

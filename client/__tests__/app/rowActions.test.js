@@ -48,6 +48,17 @@ describe('deleting from the list', () => {
     expect(getRowNames()).toEqual(namesBefore);
   });
 
+  test('one Undo restores several quick deletions, also at the free limit', async () => {
+    const { storage } = await renderList({ sample: 'full' });
+    await chooseRowCommand('Gym', 'Delete');
+    await chooseRowCommand('Post Office', 'Delete');
+    expect(screen.getByText('Deleted 2 locations')).toBeOnTheScreen();
+
+    await press('Undo');
+
+    expect(storage.getRecords('location:')).toHaveLength(20);
+  });
+
   test('is a screen-reader action', async () => {
     await renderList();
     await performAccessibilityAction(getRow('Gym'), 'delete');

@@ -26,7 +26,7 @@ test('a location at every limit is valid', () => {
 });
 
 test('a long search result name is cut to the limit between characters', () => {
-  expect(buildSearchPlace({ name: `${'n'.repeat(79)}🍕` }).name).toBe('n'.repeat(79));
+  expect(buildSearchPlace({ name: `${'n'.repeat(79)}🍕`, address: '' }, 'pizza').name).toBe('n'.repeat(79));
 });
 
 test.each([
@@ -43,3 +43,17 @@ test('twelve new locations take twelve colours', () => {
   SWATCHES.forEach(() => locations.push({ color: getLeastUsedColor(locations) }));
   expect(new Set(locations.map(({ color }) => color)).size).toBe(12);
 });
+
+test.each([
+  ['2810 Fait Ave', 'Fait Avenue', 'Fait Avenue, Baltimore', '2810'],
+  ['Hauptstraße 53a', 'Hauptstraße', 'Hauptstraße', '53a'],
+  ['Fait Ave, 21224', 'Fait Avenue', 'Fait Avenue', null],
+  ['5th Avenue', '5th Avenue', '5th Avenue', null],
+  ['2825 Fait Ave', '2825 Fait Avenue', '2825 Fait Avenue, Baltimore', null],
+  ['7 eleven', 'Corner Shop', 'Mill Road', null],
+])(
+  'searching "%s" and finding "%s" at "%s" leaves the unmapped number %s',
+  (query, name, address, expected) => {
+    expect(buildSearchPlace({ name, address }, query).unmappedNumber).toBe(expected);
+  },
+);

@@ -235,10 +235,10 @@ describe('markers', () => {
     ]);
   });
 
-  test('a marker without a number has no number text', async () => {
+  test('a marker without a number shows a star', async () => {
     await renderMap({ markers: [buildMarker('office', null)] });
 
-    expect(getFeatureProperties('markers-texts')[0].numberText).toBe('');
+    expect(getFeatureProperties('markers-texts')[0].numberText).toBe('★');
   });
 
   test('four digits fit inside the disc', async () => {

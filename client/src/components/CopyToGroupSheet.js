@@ -9,7 +9,8 @@ import { NewGroupControl } from './NewGroupControl';
 import { Sheet } from './Sheet';
 import { useExclusiveTask } from './useExclusiveTask';
 
-export function CopyToGroupSheet({ location, onClose }) {
+/** `values` are the validated values of a form that edits `location`; the copies take them. */
+export function CopyToGroupSheet({ location, values, onClose }) {
   const otherGroups = useSelector(selectSortedGroups).filter((group) => group.id !== location.groupId);
   const { copyLocation, runAction, showToast } = useActions();
   const { device } = useServices();
@@ -21,7 +22,7 @@ export function CopyToGroupSheet({ location, onClose }) {
   }
 
   async function copyToSelectedGroups() {
-    await copyLocation(location.id, selectedIds);
+    await copyLocation(location.id, selectedIds, values);
     const firstGroup = otherGroups.find((group) => group.id === selectedIds[0]);
     device.triggerHaptic('success');
     showToast(
@@ -33,7 +34,11 @@ export function CopyToGroupSheet({ location, onClose }) {
   return (
     <Sheet
       title="Copy to group"
-      subtitle={otherGroups.length > 0 ? location.name : 'Create a second group to copy this location into.'}
+      subtitle={
+        otherGroups.length > 0
+          ? (values ?? location).name
+          : 'Create a second group to copy this location into.'
+      }
       onClose={onClose}
       footer={
         <Button

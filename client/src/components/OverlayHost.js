@@ -1,8 +1,9 @@
 import { createContext, useContext, useEffect, useId, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { layout } from '../theme/layout';
+import { durations } from '../theme/tokens';
 
 const OverlayStackContext = createContext(null);
 
@@ -14,9 +15,23 @@ export function getCoveredProps(isCovered) {
   };
 }
 
+/** True briefly after an overlay closes, when the second tap of a double tap would hit what was under it. */
+function useIsClosing(overlayCount) {
+  const [state, setState] = useState({ overlayCount, isClosing: false });
+  if (state.overlayCount !== overlayCount)
+    setState({ overlayCount, isClosing: overlayCount < state.overlayCount });
+  useEffect(() => {
+    if (!state.isClosing) return undefined;
+    const timeoutId = setTimeout(() => setState({ ...state, isClosing: false }), durations.sheet);
+    return () => clearTimeout(timeoutId);
+  }, [state]);
+  return state.isClosing;
+}
+
 /** Hosts menus, sheets and dialogs above `children`. */
 export function OverlayHost({ children }) {
   const [overlayIds, setOverlayIds] = useState([]);
+  const isClosing = useIsClosing(overlayIds.length);
   return (
     <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
       <Portal.Host>
@@ -24,6 +39,7 @@ export function OverlayHost({ children }) {
           {children}
         </View>
       </Portal.Host>
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </OverlayStackContext>
   );
 }

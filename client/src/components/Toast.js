@@ -12,10 +12,12 @@ import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
+const LIST_BUTTON_CLEARANCE = 84;
 
-/** Shows the store's toast above the tab bar, the keyboard and any sheet. */
-export function Toast() {
+/** Shows the store's toast above the keyboard, any sheet and the bottom controls of the screen `routeName`. */
+export function Toast({ routeName }) {
   const toast = useSelector((state) => state.toast);
+  const isListClosed = useSelector((state) => state.listPosition === 'closed');
   const { hideToast } = useActions();
   const insets = useSafeAreaInsets();
 
@@ -28,9 +30,10 @@ export function Toast() {
     toast.action.onPress();
   }
 
+  const clearance = sizes.tabBar + (routeName === 'Map' && isListClosed ? LIST_BUTTON_CLEARANCE : 0);
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.overlay}>
-      <View style={styles.area}>
+      <View style={[styles.area, !toast?.action && layout.inert]}>
         {toast && (
           <Snackbar
             key={toast.id}
@@ -38,7 +41,7 @@ export function Toast() {
             accessibilityLiveRegion="none"
             duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
             onDismiss={hideToast}
-            wrapperStyle={{ paddingBottom: insets.bottom + sizes.tabBar }}
+            wrapperStyle={{ paddingBottom: insets.bottom + clearance }}
             style={styles.snackbar}
             contentStyle={styles.content}
           >

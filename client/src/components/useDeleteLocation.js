@@ -4,7 +4,7 @@ import { useActions, useServices } from '../store/AppContext';
 
 /** Returns a function that deletes a location, offers Undo and then calls the optional `onDeleted`. */
 export function useDeleteLocation() {
-  const { deleteLocation, runAction, showToast } = useActions();
+  const { deleteLocation, offerUndo, runAction } = useActions();
   const { device } = useServices();
   return useCallback(
     (location, onDeleted) =>
@@ -12,9 +12,9 @@ export function useDeleteLocation() {
         const undoDeletion = await deleteLocation(location.id);
         if (undoDeletion === null) return;
         device.triggerHaptic('warning');
-        showToast(`Deleted “${location.name}”`, { label: 'Undo', onPress: () => runAction(undoDeletion) });
+        offerUndo(location.name, undoDeletion);
         onDeleted?.();
       }),
-    [deleteLocation, device, runAction, showToast],
+    [deleteLocation, device, offerUndo, runAction],
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,12 +7,12 @@ import { LocationListSheet } from '../screens/locationList/LocationListSheet';
 import { useSheetHeights } from '../screens/locationList/useSheetHeights';
 import { MapScreen } from '../screens/map/MapScreen';
 import { Tutorial } from '../screens/tutorial/Tutorial';
-import { useSelector } from '../store/AppContext';
+import { useActions, useSelector } from '../store/AppContext';
 import { selectActiveGroup } from '../store/selectors';
 import { sizes } from '../theme/tokens';
 
 /** The map with the list sheet and the tutorial above it. */
-export function MapTab() {
+export function MapTab({ navigation }) {
   const groupId = useSelector((state) => selectActiveGroup(state).id);
   const isListOpen = useSelector((state) => state.listPosition !== 'closed');
   const isTutorialDue = useSelector((state) => !state.settings.tutorialDone && state.loadProblem === null);
@@ -24,6 +24,12 @@ export function MapTab() {
     height: frame.height - insets.bottom - sizes.tabBar,
   });
   const sheetHeights = useSheetHeights(viewport.height);
+
+  const { setListPosition } = useActions();
+  useEffect(
+    () => navigation.addListener('tabPress', () => setListPosition('closed')),
+    [navigation, setListPosition],
+  );
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A screen that is hidden behind another one can report an empty layout.

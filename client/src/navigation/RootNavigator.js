@@ -1,6 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { OverlayHost } from '../components/OverlayHost';
@@ -32,6 +32,8 @@ export function RootNavigator({ areFontsReady }) {
   const loadStatus = useSelector((state) => state.loadStatus);
   const hasLoadProblem = useSelector((state) => state.loadProblem !== null);
   const upgradeRequest = useSelector((state) => state.upgradeRequest);
+  const navigationRef = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState('Map');
   useForegroundTracking();
 
   if (!areFontsReady || loadStatus === 'loading') return <LoadingScreen />;
@@ -39,7 +41,12 @@ export function RootNavigator({ areFontsReady }) {
   return (
     <TutorialTargetsProvider>
       <OverlayHost>
-        <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+          ref={navigationRef}
+          onStateChange={() => setRouteName(navigationRef.getCurrentRoute().name)}
+          theme={navigationTheme}
+          documentTitle={DOCUMENT_TITLE}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="AddLocation" component={AddLocationScreen} />
@@ -50,7 +57,7 @@ export function RootNavigator({ areFontsReady }) {
         {upgradeRequest && <UpgradeSheet request={upgradeRequest} />}
         {hasLoadProblem && <LoadProblemDialog />}
       </OverlayHost>
-      <Toast />
+      <Toast routeName={routeName} />
     </TutorialTargetsProvider>
   );
 }

@@ -21,7 +21,11 @@ export function TabBar({ state, navigation, insets }) {
               role="tab"
               label={name}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() =>
+                isSelected
+                  ? navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
+                  : navigation.navigate(name)
+              }
               style={styles.tab}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -41,6 +41,7 @@ function buildInitialState() {
     selectedLocationId: null,
     cameraRequest: null, // {locationId} zooms to that location, and {} frames the active group
     listPosition: 'closed',
+    listQuery: '',
     toast: null,
     upgradeRequest: null,
   };

@@ -10,6 +10,16 @@ export function createFeedbackActions(store, reloadRecords) {
     store.setState({ toast: { id: toastCount, message, action } });
   }
 
+  /** Offers Undo for a deletion, together with the earlier deletions whose toast is still shown. */
+  function offerUndo(name, undoDeletion) {
+    const undoStack = [undoDeletion, ...(store.getState().toast?.action?.undoStack ?? [])];
+    async function undoAll() {
+      for (const undo of undoStack) await undo();
+    }
+    const message = undoStack.length === 1 ? `Deleted “${name}”` : `Deleted ${undoStack.length} locations`;
+    showToast(message, { label: 'Undo', onPress: () => runAction(undoAll), undoStack });
+  }
+
   /** @param {{quota?: string, onUnlocked?: Function}} request */
   function openUpgrade(request = {}) {
     store.setState({ upgradeRequest: request });
@@ -54,6 +64,7 @@ export function createFeedbackActions(store, reloadRecords) {
 
   return {
     showToast,
+    offerUndo,
     hideToast: () => store.setState({ toast: null }),
     openUpgrade,
     closeUpgrade,

@@ -52,13 +52,14 @@ export function createLocationActions(store, database) {
     });
   }
 
-  function copyLocation(locationId, groupIds) {
+  /** `values` replace fields of the copies, such as the unsaved edits of a form. */
+  function copyLocation(locationId, groupIds, values) {
     return database.commit((state) => {
       const location = state.locations.get(locationId);
       if (!location) return null;
       return buildAddition(
         state,
-        groupIds.map((groupId) => ({ ...location, id: generateId(), groupId })),
+        groupIds.map((groupId) => ({ ...location, ...values, id: generateId(), groupId })),
       );
     });
   }

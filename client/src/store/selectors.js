@@ -42,6 +42,11 @@ export function selectGroupLocations(state, groupId) {
   return selectLocationsByGroupId(state).get(groupId) ?? NO_LOCATIONS;
 }
 
+export const selectOtherLocations = createSelector(
+  [(state) => state.locations, (state, groupId) => groupId],
+  (locations, groupId) => [...locations.values()].filter((location) => location.groupId !== groupId),
+);
+
 /** Returns the saved location that the group is measured from, or null for the user's position. */
 export function selectOriginLocation(state, groupId) {
   return state.locations.get(state.groups.get(groupId)?.originLocationId) ?? null;

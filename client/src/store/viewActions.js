@@ -10,8 +10,8 @@ export function createViewActions(store, database, runAction) {
 
   /** Makes the group active and frames its locations. */
   async function showGroup(groupId) {
-    await updateSettings({ activeGroupId: groupId });
-    store.setState({ selectedLocationId: null, cameraRequest: {} });
+    if (groupId !== store.getState().settings.activeGroupId) await updateSettings({ activeGroupId: groupId });
+    store.setState({ selectedLocationId: null, listQuery: '', cameraRequest: {} });
   }
 
   /** Selects a location and zooms to it. A full-height list is lowered to uncover it. */
@@ -21,6 +21,11 @@ export function createViewActions(store, database, runAction) {
       cameraRequest: { locationId },
       listPosition: listPosition === 'full' ? 'half' : listPosition,
     }));
+  }
+
+  /** @param {'closed' | 'half' | 'full'} listPosition */
+  function setListPosition(listPosition) {
+    store.setState(listPosition === 'closed' ? { listPosition, listQuery: '' } : { listPosition });
   }
 
   /** Freezes the group's distances, and therefore its order, until `releaseDistances`. */
@@ -35,8 +40,8 @@ export function createViewActions(store, database, runAction) {
     holdDistances,
     releaseDistances: () => store.setState({ hold: null }),
     selectLocation: (selectedLocationId) => store.setState({ selectedLocationId }),
-    /** @param {'closed' | 'half' | 'full'} listPosition */
-    setListPosition: (listPosition) => store.setState({ listPosition }),
+    setListPosition,
+    setListQuery: (listQuery) => store.setState({ listQuery }),
     /** Road distances are refreshed for this group instead of the active one; null ends that. */
     setExportGroup: (exportGroupId) => store.setState({ exportGroupId }),
     dismissLoadProblem: () => store.setState({ loadProblem: null }),

@@ -31,16 +31,14 @@ function OutlinedDisc({ radius, color }) {
 }
 
 export function MarkerSymbol({ marker }) {
-  const { x, y, radius, outerRadius, color, number, numberFontSize, isOrigin } = marker;
+  const { x, y, radius, outerRadius, color, numberText, numberFontSize, isOrigin } = marker;
   return (
     <G transform={`translate(${x} ${y})`}>
       {isOrigin && <Circle r={outerRadius} fill={color} />}
       <OutlinedDisc radius={radius} color={color} />
-      {Number.isInteger(number) && (
-        <CenteredText fontFamily={fonts.bold} fontSize={numberFontSize} fill={colors.onPrimary}>
-          {number}
-        </CenteredText>
-      )}
+      <CenteredText fontFamily={fonts.bold} fontSize={numberFontSize} fill={colors.onPrimary}>
+        {numberText}
+      </CenteredText>
     </G>
   );
 }

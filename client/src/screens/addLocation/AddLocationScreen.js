@@ -86,6 +86,7 @@ export function AddLocationScreen({ route, navigation }) {
           previewedPlace={previewedPlace}
           mapCenter={mapCenter}
           onSave={openEditForm}
+          onAdjust={() => changeMode('pin')}
         />
         {showsResults && (
           <SearchResults search={search} onSelect={previewPlace} onDropPin={() => changeMode('pin')} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
@@ -16,7 +17,7 @@ function describePin(place, { isDraggable, isLoading, isOnline }) {
 }
 
 /** Names the place under the pin and saves it. */
-export function PlaceCard({ place, isDraggable, isLoading, onSave }) {
+export function PlaceCard({ place, isDraggable, isLoading, onSave, onAdjust }) {
   const isOnline = useSelector((state) => state.isOnline);
   const isPin = place.sourceType === 'pin';
   const { title, detail } = isPin
@@ -36,6 +37,14 @@ export function PlaceCard({ place, isDraggable, isLoading, onSave }) {
             </Text>
           </View>
         </View>
+        {place.unmappedNumber && (
+          <Banner
+            icon="alert-circle-outline"
+            message={`No. ${place.unmappedNumber} isn’t on the map, so this is only the street.`}
+            actionLabel="Move pin"
+            onAction={onAdjust}
+          />
+        )}
         <Button label="Save" onPress={onSave} />
       </View>
     </ControlFontScale>

@@ -20,7 +20,15 @@ import { PlaceCard } from './PlaceCard';
  * The map of the add screen: a pin at its centre while `isDroppingPin`, otherwise at `previewedPlace`, if any.
  * `mapCenter` comes from `useSettledCenter`, and `onSave` receives the place.
  */
-export function PlacementMap({ initialCamera, isDroppingPin, isCovered, previewedPlace, mapCenter, onSave }) {
+export function PlacementMap({
+  initialCamera,
+  isDroppingPin,
+  isCovered,
+  previewedPlace,
+  mapCenter,
+  onSave,
+  onAdjust,
+}) {
   const { MapView } = useServices();
   const markers = useSelector((state) => selectMarkers(state, selectActiveGroup(state).id));
   const userPosition = useSelector((state) => state.userPosition);
@@ -75,6 +83,7 @@ export function PlacementMap({ initialCamera, isDroppingPin, isCovered, previewe
         >
           <PlaceCard
             place={place}
+            onAdjust={onAdjust}
             isDraggable={isDroppingPin}
             isLoading={isLoading || (isDroppingPin && mapCenter.isMoving)}
             onSave={isDroppingPin ? saveCenterPin : () => onSave(place)}

@@ -13,6 +13,7 @@ export function SearchResultRow({ place, isSaved, distanceText, onPress }) {
   const isStacked = useIsLargeText();
   const isPin = place.sourceType === 'pin';
   const name = isPin ? 'Pin at these coordinates' : place.name;
+  const detail = place.unmappedNumber ? `Street only · ${place.address}` : formatAddress(place);
   const distanceElement = distanceText && (
     <Text variant="caption" color="textMuted">
       {distanceText}
@@ -20,7 +21,7 @@ export function SearchResultRow({ place, isSaved, distanceText, onPress }) {
   );
   return (
     <Touchable
-      label={[name, formatAddress(place), isSaved && 'Saved', distanceText].filter(Boolean).join(', ')}
+      label={[name, detail, isSaved && 'Saved', distanceText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[layout.row, styles.row]}
       pressedStyle={styles.pressed}
@@ -35,7 +36,7 @@ export function SearchResultRow({ place, isSaved, distanceText, onPress }) {
             {isSaved && <Badge label="Saved" color="textMuted" />}
           </View>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {formatAddress(place)}
+            {detail}
           </Text>
           {isStacked && distanceElement}
         </View>

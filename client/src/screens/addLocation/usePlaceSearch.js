@@ -41,7 +41,7 @@ export function usePlaceSearch(text, biasPoint) {
     services.places.searchPlaces(query, biasPoint.latitude, biasPoint.longitude).then(
       (results) => ({
         status: results.length > 0 ? 'found' : 'empty',
-        places: results.map(buildSearchPlace),
+        places: results.map((result) => buildSearchPlace(result, query)),
       }),
       () => ({ status: 'failed', places: [] }),
     ),

@@ -19,7 +19,7 @@ import { useLocationForm } from './useLocationForm';
 /** Route params: the `locationId` of a saved location, or a `place` to save. */
 export function EditLocationScreen({ route, navigation }) {
   const { location, isNew } = useEditedLocation(route.params);
-  const { control, submitForm, leaveScreen, discardPrompt } = useLocationForm(location, isNew);
+  const { control, handleSubmit, submitForm, leaveScreen, discardPrompt } = useLocationForm(location, isNew);
   const insets = useSafeAreaInsets();
 
   return (
@@ -58,7 +58,9 @@ export function EditLocationScreen({ route, navigation }) {
           name="groupId"
           render={({ field }) => <GroupField groupId={field.value} onChange={field.onChange} canCreate />}
         />
-        {!isNew && <LocationActions location={location} onDeleted={leaveScreen} />}
+        {!isNew && (
+          <LocationActions location={location} handleSubmit={handleSubmit} onDeleted={leaveScreen} />
+        )}
       </ScrollView>
       {discardPrompt && (
         <Dialog

@@ -7,13 +7,13 @@ import { Dialog } from '../../components/Dialog';
 import { useDeleteLocation } from '../../components/useDeleteLocation';
 import { layout } from '../../theme/layout';
 
-export function LocationActions({ location, onDeleted }) {
+export function LocationActions({ location, handleSubmit, onDeleted }) {
   const deleteLocation = useDeleteLocation();
-  const [openOverlay, setOpenOverlay] = useState(null);
-  const closeOverlay = () => setOpenOverlay(null);
+  const [valuesToCopy, setValuesToCopy] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion() {
-    closeOverlay();
+    setIsConfirming(false);
     deleteLocation(location, onDeleted);
   }
 
@@ -23,25 +23,27 @@ export function LocationActions({ location, onDeleted }) {
         label="Copy to group"
         icon="copy-outline"
         variant="outlined"
-        onPress={() => setOpenOverlay('copy')}
+        onPress={() => handleSubmit((values) => setValuesToCopy(values))()}
         style={layout.grow}
       />
       <Button
         label="Delete"
         icon="trash-outline"
         variant="danger"
-        onPress={() => setOpenOverlay('delete')}
+        onPress={() => setIsConfirming(true)}
         style={layout.grow}
       />
-      {openOverlay === 'copy' && <CopyToGroupSheet location={location} onClose={closeOverlay} />}
-      {openOverlay === 'delete' && (
+      {valuesToCopy && (
+        <CopyToGroupSheet location={location} values={valuesToCopy} onClose={() => setValuesToCopy(null)} />
+      )}
+      {isConfirming && (
         <Dialog
           title="Delete this location?"
           message={`“${location.name}” and its notes will be removed from this group.`}
           confirmLabel="Delete"
           isDestructive
           onConfirm={confirmDeletion}
-          onCancel={closeOverlay}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </View>

@@ -65,5 +65,5 @@ export function useLocationForm(location, isNew) {
   }
 
   const discardPrompt = blockedAction && { confirm: discardChanges, cancel: () => setBlockedAction(null) };
-  return { control, submitForm, leaveScreen, discardPrompt };
+  return { control, handleSubmit, submitForm, leaveScreen, discardPrompt };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -7,10 +7,17 @@ import { CopyToGroupSheet } from '../../components/CopyToGroupSheet';
 import { DistanceBanner } from '../../components/DistanceBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { NavigateSheet } from '../../components/NavigateSheet';
+import { filterLocations } from '../../domain/filtering';
 import { useActions, useSelector } from '../../store/AppContext';
-import { selectGroupLocations, selectOriginLocation, selectSortMode } from '../../store/selectors';
+import {
+  selectGroupLocations,
+  selectOriginLocation,
+  selectOtherLocations,
+  selectSortMode,
+} from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { LocationList } from './LocationList';
+import { OtherGroupMatches } from './OtherGroupMatches';
 import { RowActionsSheet } from './RowActionsSheet';
 import { useRowCommands } from './useRowCommands';
 
@@ -18,26 +25,18 @@ const SHEETS = { actions: RowActionsSheet, copy: CopyToGroupSheet, navigate: Nav
 
 function EmptyList({ isGroupEmpty, onClearQuery }) {
   const { setListPosition } = useActions();
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      {isGroupEmpty ? (
-        <EmptyState
-          icon="location"
-          title="No locations yet"
-          message="Places you save appear here, nearest first."
-        >
-          <Button label="Back to the map" variant="outlined" onPress={() => setListPosition('closed')} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon="search"
-          title="No matching locations"
-          message="Check the spelling or try fewer words."
-        >
-          <Button label="Show all" variant="outlined" onPress={onClearQuery} />
-        </EmptyState>
-      )}
-    </ScrollView>
+  return isGroupEmpty ? (
+    <EmptyState
+      icon="location"
+      title="No locations yet"
+      message="Places you save appear here, nearest first."
+    >
+      <Button label="Back to the map" variant="outlined" onPress={() => setListPosition('closed')} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="search" title="No matching locations" message="Check the spelling or try fewer words.">
+      <Button label="Show all" variant="outlined" onPress={onClearQuery} />
+    </EmptyState>
   );
 }
 
@@ -50,6 +49,12 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
   const [openSheet, setOpenSheet] = useState(null);
   const runCommand = useRowCommands(setOpenSheet);
   const OpenSheet = SHEETS[openSheet?.name];
+  const otherLocations = useSelector(selectOtherLocations, groupId);
+  const otherMatches = useMemo(
+    () => (query.trim() === '' ? [] : filterLocations(otherLocations, query)),
+    [otherLocations, query],
+  );
+  const footer = <OtherGroupMatches locations={otherMatches} />;
 
   return (
     <View style={styles.body}>
@@ -64,7 +69,13 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
         />
       )}
       {locations.length === 0 ? (
-        <EmptyList isGroupEmpty={isGroupEmpty} onClearQuery={onClearQuery} />
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {otherMatches.length > 0 ? (
+            footer
+          ) : (
+            <EmptyList isGroupEmpty={isGroupEmpty} onClearQuery={onClearQuery} />
+          )}
+        </ScrollView>
       ) : (
         <LocationList
           key={`${sortMode}:${originLocation?.id}`}
@@ -72,6 +83,7 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
           sortMode={sortMode}
           locations={locations}
           query={query}
+          footer={footer}
           onCommand={runCommand}
         />
       )}

@@ -34,7 +34,7 @@ function useSingleOpenRow() {
 }
 
 /** The virtualised rows. `locations` are sorted by `sortMode` and filtered by `query`. */
-export function LocationList({ groupId, sortMode, locations, query, onCommand }) {
+export function LocationList({ groupId, sortMode, locations, query, footer, onCommand }) {
   const distancesById = useSelector(selectDistances, groupId);
   const comparison = useSelector(selectComparison, groupId);
   const numbersById = useSelector(selectNumbersById, groupId);
@@ -88,6 +88,7 @@ export function LocationList({ groupId, sortMode, locations, query, onCommand })
     testID: 'location-list',
     keyExtractor: getItemKey,
     getItemLayout,
+    ListFooterComponent: footer,
     // Four screens of rows and the first ten stay below 60 mounted rows on the largest phone.
     windowSize: 4,
     keyboardDismissMode: 'on-drag',

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useBackHandler } from '../../components/useBackHandler';
@@ -12,8 +12,8 @@ import { ListHeader } from './ListHeader';
 
 export function LocationListSheet({ groupId, heights }) {
   const position = useSelector((state) => state.listPosition);
-  const { setListPosition } = useActions();
-  const [query, setQuery] = useState('');
+  const { setListPosition, setListQuery } = useActions();
+  const query = useSelector((state) => state.listQuery);
   const sortedLocations = useSelector(selectSortedLocations, groupId);
   const matches = useMemo(() => filterLocations(sortedLocations, query), [sortedLocations, query]);
 
@@ -30,10 +30,15 @@ export function LocationListSheet({ groupId, heights }) {
       position={position}
       onPositionChange={changePosition}
       header={
-        <ListHeader groupId={groupId} matchCount={matches.length} query={query} onQueryChange={setQuery} />
+        <ListHeader
+          groupId={groupId}
+          matchCount={matches.length}
+          query={query}
+          onQueryChange={setListQuery}
+        />
       }
     >
-      <ListBody groupId={groupId} locations={matches} query={query} onClearQuery={() => setQuery('')} />
+      <ListBody groupId={groupId} locations={matches} query={query} onClearQuery={() => setListQuery('')} />
     </DraggableSheet>
   );
 }

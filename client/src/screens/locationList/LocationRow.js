@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -82,15 +82,15 @@ export const LocationRow = memo(function LocationRow({
         </Touchable>
         {onDragStart && (
           // Screen readers use the row's Move up and Move down actions instead.
-          <Pressable
+          <View
             testID="drag-handle"
             aria-hidden
-            tabIndex={-1}
-            onPressIn={onDragStart}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={() => onDragStart()}
             style={styles.handle}
           >
             <Icon name="reorder-three-outline" size={26} color="textMuted" />
-          </Pressable>
+          </View>
         )}
         {!isDragging && <View style={styles.divider} />}
       </View>

@@ -1,46 +1,32 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { SheetOption } from '../../components/SheetOption';
 import { filterLocations } from '../../domain/filtering';
-import { formatAddress } from '../../domain/formatting';
 import { sortLocations } from '../../domain/sorting';
 import { useActions, useSelector } from '../../store/AppContext';
-import { selectOriginLocation } from '../../store/selectors';
-import { radii, spacing } from '../../theme/tokens';
-
-/** Lists the group's own locations first, then all others, each by name. */
-function sortCandidates(locationsById, groupId) {
-  const byName = sortLocations(locationsById.values(), 'name');
-  return [
-    ...byName.filter((location) => location.groupId === groupId),
-    ...byName.filter((location) => location.groupId !== groupId),
-  ];
-}
+import { selectGroupLocations, selectOriginLocation, selectOtherLocations } from '../../store/selectors';
+import { spacing } from '../../theme/tokens';
+import { LocationOption } from './LocationOption';
 
 function OriginChoices({ groupId, onSelect }) {
-  const locationsById = useSelector((state) => state.locations);
-  const groupsById = useSelector((state) => state.groups);
+  const ownLocations = useSelector(selectGroupLocations, groupId);
+  const otherLocations = useSelector(selectOtherLocations, groupId);
   const originId = useSelector(selectOriginLocation, groupId)?.id ?? null;
   const [query, setQuery] = useState('');
-  const candidates = useMemo(() => sortCandidates(locationsById, groupId), [locationsById, groupId]);
+  const candidates = useMemo(
+    () => [ownLocations, otherLocations].flatMap((locations) => sortLocations(locations, 'name')),
+    [ownLocations, otherLocations],
+  );
 
   function renderLocation({ item: location }) {
-    const groupPrefix = location.groupId === groupId ? '' : `${groupsById.get(location.groupId).name} · `;
     return (
-      <SheetOption
+      <LocationOption
         role="radio"
-        label={location.name}
-        detail={groupPrefix + formatAddress(location)}
-        leading={
-          <View style={[styles.disc, { backgroundColor: location.color }]}>
-            <Icon name="location" size={18} color="onPrimary" />
-          </View>
-        }
+        location={location}
         isChecked={location.id === originId}
         onPress={() => onSelect(location.id)}
       />
@@ -107,5 +93,4 @@ export function OriginSheet({ groupId, onClose }) {
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   list: { flex: 1 },
-  disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

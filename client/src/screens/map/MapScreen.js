@@ -21,7 +21,7 @@ const INITIAL_FOOTER_HEIGHT = 80;
 /** `sheetHeight` is the height of the open list sheet, or 0. */
 export function MapScreen({ groupId, viewport, sheetHeight }) {
   const { MapView } = useServices();
-  const { selectLocation, setListPosition } = useActions();
+  const { hideToast, selectLocation, setListPosition } = useActions();
   const markers = useSelector(selectMarkers, groupId);
   const selectedId = useSelector((state) => state.selectedLocationId);
   const userPosition = useSelector((state) => state.userPosition);
@@ -51,7 +51,10 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
     ...paddings,
   });
 
-  const openAddLocation = (mode) => navigation.navigate('AddLocation', { mode, camera: camera.getCamera() });
+  function openAddLocation(mode) {
+    hideToast();
+    navigation.navigate('AddLocation', { mode, camera: camera.getCamera() });
+  }
 
   function handleMarkerPress(markerIds) {
     const markerId = getNextMarkerId(markerIds, selectedId);

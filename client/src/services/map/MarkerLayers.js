@@ -59,7 +59,6 @@ function getFeatureProperties(marker, isSelected) {
     color: marker.color,
     isOrigin: Boolean(marker.isOrigin),
     rank: marker.number ?? 0,
-    numberText: String(marker.number ?? ''),
     label: truncateLabel(marker.label),
   };
 }

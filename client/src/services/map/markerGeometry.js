@@ -6,16 +6,20 @@ const LABEL_GAP = 3;
 const MAX_LABEL_LENGTH = 24;
 const NUMBER_SCALE_BY_DIGIT_COUNT = { 1: 1, 2: 1, 3: 0.82, 4: 0.68 };
 const MIN_NUMBER_SCALE = 0.55;
+// Only an origin from another group has no number.
+const UNNUMBERED_SYMBOL = '★';
 
 /** Returns the measurements of one marker in points. `radius` excludes the white stroke. */
 export function getMarkerGeometry({ number, isOrigin }, isSelected) {
   const radius = isSelected ? markerSizes.selectedRadius : markerSizes.radius;
   const strokeRadius = radius + markerSizes.strokeWidth;
   const outerRadius = isOrigin ? strokeRadius + ORIGIN_RING_GAP : strokeRadius;
-  const numberScale = NUMBER_SCALE_BY_DIGIT_COUNT[String(number).length] ?? MIN_NUMBER_SCALE;
+  const numberText = String(number ?? UNNUMBERED_SYMBOL);
+  const numberScale = NUMBER_SCALE_BY_DIGIT_COUNT[numberText.length] ?? MIN_NUMBER_SCALE;
   return {
     radius,
     outerRadius,
+    numberText,
     labelOffset: outerRadius + LABEL_GAP,
     numberFontSize: markerSizes.numberFontSize * numberScale * (radius / markerSizes.radius),
   };

@@ -1,7 +1,7 @@
 const DRAG_THRESHOLD = 6;
 
 /** A phone cancels a press that becomes a drag, whereas a browser ends a mouse drag with a click. */
-export function suppressClickAfterDrag() {
+function suppressClickAfterDrag() {
   let pointerDownEvent = null;
 
   function handleClick(event) {
@@ -13,4 +13,16 @@ export function suppressClickAfterDrag() {
 
   window.addEventListener('pointerdown', (event) => (pointerDownEvent = event), { capture: true });
   window.addEventListener('click', handleClick, { capture: true });
+}
+
+/** On a phone the list's drag gesture wins over scrolling, whereas a browser scrolls on any touch. */
+function suppressScrollOnDragHandles() {
+  const style = document.createElement('style');
+  style.textContent = '[data-testid="drag-handle"] { touch-action: none; }';
+  document.head.append(style);
+}
+
+export function emulatePhoneGestures() {
+  suppressClickAfterDrag();
+  suppressScrollOnDragHandles();
 }

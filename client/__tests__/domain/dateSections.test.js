@@ -6,7 +6,7 @@ function getOutline(localTimes, now) {
   const locations = localTimes.map((time) =>
     buildLocation({ id: time, createdAt: new Date(time).toISOString() }),
   );
-  return insertDateHeaders(locations, now).map((item) => item.sectionTitle ?? item.id);
+  return insertDateHeaders(locations, now).items.map((item) => item.sectionTitle ?? item.id);
 }
 
 test('sections follow local calendar days and then months', () => {
@@ -32,4 +32,11 @@ test('a time after now is today', () => {
     '2027-02-01T00:00',
     '2027-01-11T08:00',
   ]);
+});
+
+test('the section indexes point at the headers', () => {
+  const locations = ['2027-01-11T20:00:00.000Z', '2027-01-11T19:00:00.000Z', '2026-06-15T00:00:00.000Z'].map(
+    (createdAt) => buildLocation({ createdAt }),
+  );
+  expect(insertDateHeaders(locations, NOW).sectionIndexes).toEqual([0, 3]);
 });

@@ -18,16 +18,34 @@ function getSection(timestamp, now) {
   return recentSection ?? { title: format(date, 'MMMM yyyy'), startsAt: startOfMonth(date).toISOString() };
 }
 
-/** Inserts `{id, sectionTitle}` items, by local calendar day, into locations that are sorted newest first. */
-export function insertDateHeaders(locations, now) {
-  const items = [];
-  let section = null;
-  for (const location of locations) {
-    if (section === null || location.createdAt < section.startsAt) {
-      section = getSection(location.createdAt, now);
-      items.push({ id: `section:${section.title}`, sectionTitle: section.title });
-    }
-    items.push(location);
+/** Binary search for the index of the first location that was created before `timestamp`. */
+function findFirstOlderIndex(locations, timestamp) {
+  let low = 0;
+  let high = locations.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (locations[middle].createdAt < timestamp) high = middle;
+    else low = middle + 1;
   }
-  return items;
+  return low;
+}
+
+/**
+ * Inserts `{id, sectionTitle}` items, by local calendar day, into locations that are sorted newest first.
+ * Returns the `items` and the `sectionIndexes` of the inserted ones.
+ */
+export function insertDateHeaders(locations, now) {
+  const sections = [];
+  const sectionIndexes = [];
+  let startIndex = 0;
+  while (startIndex < locations.length) {
+    const { title, startsAt } = getSection(locations[startIndex].createdAt, now);
+    const endIndex = Math.max(startIndex + 1, findFirstOlderIndex(locations, startsAt));
+    sectionIndexes.push(startIndex + sections.length);
+    sections.push(
+      [{ id: `section:${title}`, sectionTitle: title }].concat(locations.slice(startIndex, endIndex)),
+    );
+    startIndex = endIndex;
+  }
+  return { items: [].concat(...sections), sectionIndexes };
 }

@@ -16,6 +16,14 @@ function getSearchText(location) {
   return searchText;
 }
 
+// Reading the texts of a long list from one array is several times faster than a lookup per location.
+const searchTextsByList = new WeakMap();
+
+function getSearchTexts(locations) {
+  if (!searchTextsByList.has(locations)) searchTextsByList.set(locations, locations.map(getSearchText));
+  return searchTextsByList.get(locations);
+}
+
 /** Splits `query` into folded words. A query that holds only separators is matched literally. */
 function getQueryWords(query) {
   const foldedQuery = foldText(query).trim();
@@ -25,15 +33,15 @@ function getQueryWords(query) {
 
 /** Computes the search texts in advance, so that the first keystroke is as fast as the others. */
 export function prepareFilter(locations) {
-  locations.forEach(getSearchText);
+  getSearchTexts(locations);
 }
 
 /** Returns the locations, in their order, whose name or address contains every word of `query`. */
 export function filterLocations(locations, query) {
-  return getQueryWords(query).reduce(
-    (matches, word) => matches.filter((location) => getSearchText(location).includes(word)),
-    locations,
-  );
+  const words = getQueryWords(query);
+  if (words.length === 0) return locations;
+  const searchTexts = getSearchTexts(locations);
+  return locations.filter((_, index) => words.every((word) => searchTexts[index].includes(word)));
 }
 
 /** Returns the indexes of the `characters` that belong to an occurrence of one of `words`. */

@@ -10,19 +10,25 @@ function breakTie(first, second) {
   return compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id);
 }
 
-const COMPARATORS = {
-  name: (first, second) => nameCollator.compare(first.name, second.name) || breakTie(first, second),
-  dateAdded: (first, second) => compareStrings(second.createdAt, first.createdAt) || breakTie(first, second),
-  dateModified: (first, second) =>
-    compareStrings(second.modifiedAt, first.modifiedAt) || breakTie(first, second),
-  custom: (first, second) => first.customOrder - second.customOrder || breakTie(first, second),
+const NUMERIC_KEYS = {
+  dateAdded: (record) => -Date.parse(record.createdAt),
+  dateModified: (record) => -Date.parse(record.modifiedAt),
+  custom: (record) => record.customOrder,
+  distance: (record, distancesById) => distancesById.get(record.id)?.meters ?? Number.MAX_VALUE,
 };
 
-function sortByDistance(locations, distancesById) {
-  return locations
-    .map((location) => ({ location, meters: distancesById.get(location.id)?.meters ?? Number.MAX_VALUE }))
-    .sort((first, second) => first.meters - second.meters || breakTie(first.location, second.location))
-    .map(({ location }) => location);
+function sortRecords(records, sortMode, distancesById) {
+  if (sortMode === 'name') {
+    return [...records].sort(
+      (first, second) => nameCollator.compare(first.name, second.name) || breakTie(first, second),
+    );
+  }
+  // Each key is computed once, and a comparison reads the records only to break a tie.
+  const keys = records.map((record) => NUMERIC_KEYS[sortMode](record, distancesById));
+  return records
+    .map((_, index) => index)
+    .sort((first, second) => keys[first] - keys[second] || breakTie(records[first], records[second]))
+    .map((index) => records[index]);
 }
 
 /**
@@ -33,12 +39,10 @@ function sortByDistance(locations, distancesById) {
  *   without an entry last.
  */
 export function sortLocations(locations, sortMode, distancesById) {
-  return sortMode === 'distance'
-    ? sortByDistance(locations, distancesById)
-    : [...locations].sort(COMPARATORS[sortMode]);
+  return sortRecords(locations, sortMode, distancesById);
 }
 
 /** @param {'name' | 'dateAdded' | 'dateModified'} groupSort */
 export function sortGroups(groups, groupSort) {
-  return [...groups].sort(COMPARATORS[groupSort]);
+  return sortRecords([...groups], groupSort);
 }

@@ -102,13 +102,6 @@ export const selectSortedLocations = createSelector(
   sortLocations,
 );
 
-/** A location's number is its position in the group's current sort. */
-export const selectNumbersById = createSelector([selectSortedLocations], (sortedLocations) => {
-  const numbersById = new Map();
-  sortedLocations.forEach((location, index) => numbersById.set(location.id, index + 1));
-  return numbersById;
-});
-
 export const selectMarkers = createSelector([selectSortedLocations, selectOriginLocation], buildMarkers);
 
 /** @returns {'permissionNeeded' | 'locating' | 'offline' | 'failed' | 'ready'} */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -23,8 +23,8 @@ import { useRowCommands } from './useRowCommands';
 
 const SHEETS = { actions: RowActionsSheet, copy: CopyToGroupSheet, navigate: NavigateSheet };
 
-function EmptyList({ isGroupEmpty, onClearQuery }) {
-  const { setListPosition } = useActions();
+function EmptyList({ isGroupEmpty }) {
+  const { setListPosition, setListQuery } = useActions();
   return isGroupEmpty ? (
     <EmptyState
       icon="location"
@@ -35,13 +35,13 @@ function EmptyList({ isGroupEmpty, onClearQuery }) {
     </EmptyState>
   ) : (
     <EmptyState icon="search" title="No matching locations" message="Check the spelling or try fewer words.">
-      <Button label="Show all" variant="outlined" onPress={onClearQuery} />
+      <Button label="Show all" variant="outlined" onPress={() => setListQuery('')} />
     </EmptyState>
   );
 }
 
 /** Everything below the list's header. `locations` are sorted and filtered by `query`. */
-export function ListBody({ groupId, locations, query, onClearQuery }) {
+export const ListBody = memo(function ListBody({ groupId, locations, query }) {
   const isGroupEmpty = useSelector(selectGroupLocations, groupId).length === 0;
   const sortMode = useSelector(selectSortMode, groupId);
   const originLocation = useSelector(selectOriginLocation, groupId);
@@ -70,11 +70,7 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
       )}
       {locations.length === 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {otherMatches.length > 0 ? (
-            footer
-          ) : (
-            <EmptyList isGroupEmpty={isGroupEmpty} onClearQuery={onClearQuery} />
-          )}
+          {otherMatches.length > 0 ? footer : <EmptyList isGroupEmpty={isGroupEmpty} />}
         </ScrollView>
       ) : (
         <LocationList
@@ -92,7 +88,7 @@ export function ListBody({ groupId, locations, query, onClearQuery }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },

@@ -8,14 +8,20 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SortMenu } from '../../components/SortMenu';
 import { prepareFilter } from '../../domain/filtering';
 import { useActions, useSelector } from '../../store/AppContext';
-import { selectMeasurement, selectSortMode } from '../../store/selectors';
+import {
+  selectMeasurement,
+  selectOtherLocations,
+  selectSortedLocations,
+  selectSortMode,
+} from '../../store/selectors';
 import { ControlFontScale } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { OriginControl } from './OriginControl';
 
 export function ListHeader({ groupId, matchCount, query, onQueryChange }) {
-  const locations = useSelector((state) => state.locations);
+  const sortedLocations = useSelector(selectSortedLocations, groupId);
+  const otherLocations = useSelector(selectOtherLocations, groupId);
   const sortMode = useSelector(selectSortMode, groupId);
   const hasOrigin = useSelector((state) => selectMeasurement(state, groupId).origin !== null);
   const distanceMode = useSelector((state) => state.settings.distanceMode);
@@ -31,7 +37,8 @@ export function ListHeader({ groupId, matchCount, query, onQueryChange }) {
 
   function handleFilterFocus() {
     setListPosition('full');
-    prepareFilter(locations);
+    prepareFilter(sortedLocations);
+    prepareFilter(otherLocations);
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   selectComparison,
   selectDistances,
   selectMeasurement,
-  selectNumbersById,
+  selectSortedLocations,
   selectToday,
 } from '../../store/selectors';
 import { layout } from '../../theme/layout';
@@ -37,7 +37,7 @@ function useSingleOpenRow() {
 export function LocationList({ groupId, sortMode, locations, query, footer, onCommand }) {
   const distancesById = useSelector(selectDistances, groupId);
   const comparison = useSelector(selectComparison, groupId);
-  const numbersById = useSelector(selectNumbersById, groupId);
+  const sortedLocations = useSelector(selectSortedLocations, groupId);
   const originName = useSelector((state) => selectMeasurement(state, groupId).origin?.name);
   const unit = useSelector((state) => state.settings.unit);
   const selectedId = useSelector((state) => state.selectedLocationId);
@@ -46,13 +46,16 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
   const distanceHold = useDistanceHold(groupId);
   const handleRowOpen = useSingleOpenRow();
 
-  const items = useMemo(
-    () => (sortMode === 'dateAdded' ? insertDateHeaders(locations, today) : locations),
+  const { items, sectionIndexes } = useMemo(
+    () =>
+      sortMode === 'dateAdded'
+        ? insertDateHeaders(locations, today)
+        : { items: locations, sectionIndexes: [] },
     [locations, sortMode, today],
   );
   const getItemLayout = useMemo(
-    () => buildItemLayoutGetter(items, rowHeight, sectionHeight),
-    [items, rowHeight, sectionHeight],
+    () => buildItemLayoutGetter(sectionIndexes, rowHeight, sectionHeight),
+    [sectionIndexes, rowHeight, sectionHeight],
   );
   const { listRef, ...scroll } = useScrollToSelection({ items, getItemLayout, selectedId, query });
   const isReorderable = sortMode === 'custom' && query.trim() === '';
@@ -70,7 +73,7 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
     return (
       <LocationRow
         location={item}
-        number={numbersById.get(item.id)}
+        number={sortedLocations.indexOf(item) + 1}
         height={rowHeight}
         query={query}
         originName={originName}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useBackHandler } from '../../components/useBackHandler';
@@ -15,7 +15,12 @@ export function LocationListSheet({ groupId, heights }) {
   const { setListPosition, setListQuery } = useActions();
   const query = useSelector((state) => state.listQuery);
   const sortedLocations = useSelector(selectSortedLocations, groupId);
-  const matches = useMemo(() => filterLocations(sortedLocations, query), [sortedLocations, query]);
+  // The field shows a keystroke at once, and the rows follow in a render that the next keystroke can interrupt.
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => filterLocations(sortedLocations, deferredQuery),
+    [sortedLocations, deferredQuery],
+  );
 
   function changePosition(nextPosition) {
     if (nextPosition !== 'full') Keyboard.dismiss();
@@ -38,7 +43,7 @@ export function LocationListSheet({ groupId, heights }) {
         />
       }
     >
-      <ListBody groupId={groupId} locations={matches} query={query} onClearQuery={() => setListQuery('')} />
+      <ListBody groupId={groupId} locations={matches} query={deferredQuery} />
     </DraggableSheet>
   );
 }

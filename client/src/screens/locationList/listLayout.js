@@ -17,14 +17,12 @@ export function useItemHeights() {
 }
 
 /** Returns FlatList's `getItemLayout` for rows with a few section headers among them. */
-export function buildItemLayoutGetter(items, rowHeight, sectionHeight) {
-  const sectionIndexes = [];
-  items.forEach((item, index) => item.sectionTitle && sectionIndexes.push(index));
+export function buildItemLayoutGetter(sectionIndexes, rowHeight, sectionHeight) {
   return (_, index) => {
     const sectionCount = sectionIndexes.filter((sectionIndex) => sectionIndex < index).length;
     return {
       index,
-      length: items[index]?.sectionTitle ? sectionHeight : rowHeight,
+      length: sectionIndexes.includes(index) ? sectionHeight : rowHeight,
       offset: sectionCount * sectionHeight + (index - sectionCount) * rowHeight,
     };
   };

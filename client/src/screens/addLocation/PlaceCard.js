@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
@@ -16,13 +15,19 @@ function describePin(place, { isDraggable, isLoading, isOnline }) {
   return { title, detail: isDraggable ? 'Drag the map to move the pin' : formatCoordinates(place) };
 }
 
+function describeSearchResult(place) {
+  const warning =
+    place.unmappedNumber && `No. ${place.unmappedNumber} isn’t on the map. This is only the street.`;
+  return { title: place.name, detail: warning ?? formatAddress(place) };
+}
+
 /** Names the place under the pin and saves it. */
 export function PlaceCard({ place, isDraggable, isLoading, onSave, onAdjust }) {
   const isOnline = useSelector((state) => state.isOnline);
   const isPin = place.sourceType === 'pin';
   const { title, detail } = isPin
     ? describePin(place, { isDraggable, isLoading, isOnline })
-    : { title: place.name, detail: formatAddress(place) };
+    : describeSearchResult(place);
   return (
     <ControlFontScale>
       <View style={[layout.floatingCard, styles.card]}>
@@ -32,20 +37,17 @@ export function PlaceCard({ place, isDraggable, isLoading, onSave, onAdjust }) {
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color={place.unmappedNumber ? 'danger' : 'textMuted'} numberOfLines={2}>
               {detail}
             </Text>
           </View>
         </View>
-        {place.unmappedNumber && (
-          <Banner
-            icon="alert-circle-outline"
-            message={`No. ${place.unmappedNumber} isn’t on the map, so this is only the street.`}
-            actionLabel="Move pin"
-            onAction={onAdjust}
-          />
-        )}
-        <Button label="Save" onPress={onSave} />
+        <View style={layout.row}>
+          {place.unmappedNumber && (
+            <Button label="Move pin" variant="outlined" onPress={onAdjust} style={layout.grow} />
+          )}
+          <Button label="Save" onPress={onSave} style={layout.grow} />
+        </View>
       </View>
     </ControlFontScale>
   );

@@ -8,8 +8,10 @@ import { useSelector, useServices } from '../../store/AppContext';
 import { selectMarkers } from '../../store/selectors';
 import { colors, radii, spacing } from '../../theme/tokens';
 
+// The page enlarges the snapshot, and its markers with it.
+const MARKER_SCALE = 0.65;
 // The bottom leaves room for the map's credit.
-const CAMERA_PADDING = { top: 28, right: 32, bottom: 48, left: 32 };
+const CAMERA_PADDING = { top: 20, right: 24, bottom: 44, left: 24 };
 // A map reports no event once its tiles and markers are drawn. The keyboard and a scroll also end within this time.
 const CAPTURE_DELAY_MS = 700;
 
@@ -30,7 +32,13 @@ export function MapPreview({ ref, groupId }) {
   const mapType = useSelector((state) => state.settings.mapType);
   const allMarkers = useSelector(selectMarkers, groupId);
   // An origin from another group has no row in the table.
-  const markers = useMemo(() => allMarkers.filter(({ number }) => number !== null), [allMarkers]);
+  const markers = useMemo(
+    () =>
+      allMarkers
+        .filter(({ number }) => number !== null)
+        .map((marker) => ({ ...marker, scale: MARKER_SCALE })),
+    [allMarkers],
+  );
   const width = useWindowDimensions().width - 2 * spacing.lg;
   const [camera] = useState(() =>
     getFittedCamera(markers, { width, height: width / MAP_ASPECT_RATIO }, CAMERA_PADDING),

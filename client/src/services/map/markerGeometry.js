@@ -10,8 +10,8 @@ const MIN_NUMBER_SCALE = 0.55;
 const UNNUMBERED_SYMBOL = '★';
 
 /** Returns the measurements of one marker in points. `radius` excludes the white stroke. */
-export function getMarkerGeometry({ number, isOrigin }, isSelected) {
-  const radius = isSelected ? markerSizes.selectedRadius : markerSizes.radius;
+export function getMarkerGeometry({ number, isOrigin, scale = 1 }, isSelected) {
+  const radius = scale * (isSelected ? markerSizes.selectedRadius : markerSizes.radius);
   const strokeRadius = radius + markerSizes.strokeWidth;
   const outerRadius = isOrigin ? strokeRadius + ORIGIN_RING_GAP : strokeRadius;
   const numberText = String(number ?? UNNUMBERED_SYMBOL);

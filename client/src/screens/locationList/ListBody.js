@@ -74,7 +74,8 @@ export const ListBody = memo(function ListBody({ groupId, locations, query }) {
         </ScrollView>
       ) : (
         <LocationList
-          key={`${sortMode}:${originLocation?.id}`}
+          // A new list starts at the top and renders one screen of rows first, not its whole window.
+          key={`${sortMode}:${originLocation?.id}:${query}`}
           groupId={groupId}
           sortMode={sortMode}
           locations={locations}

@@ -57,7 +57,7 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
     () => buildItemLayoutGetter(sectionIndexes, rowHeight, sectionHeight),
     [sectionIndexes, rowHeight, sectionHeight],
   );
-  const { listRef, ...scroll } = useScrollToSelection({ items, getItemLayout, selectedId, query });
+  const { listRef, ...scroll } = useScrollToSelection({ items, getItemLayout, selectedId });
   const isReorderable = sortMode === 'custom' && query.trim() === '';
 
   function renderItem(item, reorderProps) {
@@ -127,7 +127,7 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
           ref={listRef}
           data={items}
           renderItem={({ item }) => renderItem(item)}
-          itemLayoutAnimation={query === '' ? ROW_TRANSITION : undefined}
+          itemLayoutAnimation={ROW_TRANSITION}
           onScroll={({ nativeEvent }) => scroll.handleOffsetChange(nativeEvent.contentOffset.y)}
         />
       )}

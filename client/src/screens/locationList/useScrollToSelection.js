@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
- * Keeps the selected row in view as the list opens and changes height, until the user scrolls. Starts from the top
- * whenever `query` changes. Returns the list's ref and handlers.
+ * Keeps the selected row in view as the list opens and changes height, until the user scrolls.
+ * Returns the list's ref and handlers.
  */
-export function useScrollToSelection({ items, getItemLayout, selectedId, query }) {
+export function useScrollToSelection({ items, getItemLayout, selectedId }) {
   const listRef = useRef(null);
   const viewRef = useRef({ offset: 0, height: 0, isFollowing: true });
-
-  function scrollTo(offset, animated) {
-    viewRef.current.offset = offset;
-    listRef.current?.scrollToOffset({ offset, animated });
-  }
 
   function revealSelection(animated) {
     const { offset, height, isFollowing } = viewRef.current;
@@ -19,17 +14,15 @@ export function useScrollToSelection({ items, getItemLayout, selectedId, query }
     if (index < 0) return;
     const row = getItemLayout(items, index);
     const nearestOffset = Math.min(row.offset, Math.max(offset, row.offset + row.length - height));
-    if (nearestOffset !== offset) scrollTo(nearestOffset, animated);
+    if (nearestOffset === offset) return;
+    viewRef.current.offset = nearestOffset;
+    listRef.current?.scrollToOffset({ offset: nearestOffset, animated });
   }
 
-  const handleQueryChange = useEffectEvent(() => {
-    if (viewRef.current.offset > 0) scrollTo(0, false);
-  });
   const handleSelectionChange = useEffectEvent(() => {
     viewRef.current.isFollowing = true;
     revealSelection(true);
   });
-  useEffect(() => handleQueryChange(), [query]);
   useEffect(() => handleSelectionChange(), [selectedId]);
 
   return {

@@ -2,7 +2,7 @@ import { estimateTextWidth } from './textWidth';
 
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const WORD_OR_SPACE = /[^ ]+| /g;
-// Approximates grapheme clusters, because Hermes has no Intl.Segmenter: a flag, or a character with its combining
+// Approximates grapheme clusters, because Hermes has no segmenter: a flag, or a character with its combining
 // marks, skin tone and joined emoji.
 const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\u{1F3FB}-\u{1F3FF}]|\u200D.){0,10}/gu;
 

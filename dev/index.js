@@ -9,8 +9,8 @@ import { createPreviewServices } from './previewServices';
 function startApp() {
   emulatePhoneGestures();
   const services = createPreviewServices(parsePreviewOptions(window.location.search));
-  const { places, position, network, billing, mapsApps } = services;
-  globalThis.nearmarkPreview = { places, position, network, billing, mapsApps };
+  const { places, position, network, billing, mapsApps, pdf } = services;
+  globalThis.nearmarkPreview = { places, position, network, billing, mapsApps, pdf };
   registerRootComponent(() => <App services={services} />);
 }
 

@@ -19,7 +19,7 @@ const optionsSchema = z
     fontScale: z.coerce.number().min(0.8).max(2),
     mapsApps: z.literal('none'),
     routing: z.literal('failed'),
-    storage: z.literal('full'),
+    storage: z.enum(['full', 'pending']),
     api: z.string().regex(/^http:\/\/(localhost|127\.0\.0\.1):\d+\/?$/, 'Expected http://localhost:PORT'),
   })
   .partial();

@@ -39,6 +39,7 @@ function createPosition({ sample, permission, position }) {
 
 function createStorage(options) {
   const storage = options.sample ? createMemoryStorage(buildSampleEntries(options.sample)) : AsyncStorage;
+  if (options.storage === 'pending') return { ...storage, getAllKeys: () => new Promise(() => {}) };
   if (options.storage !== 'full') return storage;
 
   // The app starts without input, so the first input event marks the end of start-up.

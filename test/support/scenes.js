@@ -191,6 +191,17 @@ const OTHER_SCENES = [
       (app) => app.getControl('Retry').waitFor(),
     ),
   ],
+  [
+    'export-running',
+    ERRANDS,
+    chain(
+      openExport,
+      evaluate(() => {
+        globalThis.nearmarkPreview.pdf.printPdf = () => new Promise(() => {});
+      }),
+      press('Export and share'),
+    ),
+  ],
   ['export-limit', ERRANDS, chain(openExport, exportPdf, exportPdf)],
 ];
 
@@ -209,7 +220,13 @@ function breakMapsAppList(app) {
   });
 }
 
+async function restartWithPendingStorage(app) {
+  await app.page.goto('/?storage=pending');
+  await app.getControl('Loading your locations', 'progressbar').waitFor();
+}
+
 const STARTUP_SCENES = [
+  ['startup-loading', ERRANDS, restartWithPendingStorage],
   [
     'startup-recovery',
     ERRANDS,

@@ -1,16 +1,27 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
+import mark from '../../../assets/mark.png';
 import { colors } from '../../theme/tokens';
 
-/** Continues the splash screen's colour while the fonts and the stored data load. */
+// The `imageWidth` of the splash screen in app.config.js.
+const MARK_SIZE = 280;
+
+/** Continues the splash screen while the fonts and the stored data load. */
 export function LoadingScreen() {
   return (
     <View style={styles.screen}>
-      <ActivityIndicator aria-label="Loading your locations" size="large" color={colors.onPrimary} />
+      <Image source={mark} aria-hidden style={styles.mark} />
+      <ActivityIndicator
+        aria-label="Loading your locations"
+        color={colors.onPrimary}
+        style={styles.spinner}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.primary },
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
+  mark: { width: MARK_SIZE, height: MARK_SIZE },
+  spinner: { position: 'absolute', bottom: '15%' },
 });

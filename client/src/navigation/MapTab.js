@@ -8,12 +8,12 @@ import { useSheetHeights } from '../screens/locationList/useSheetHeights';
 import { MapScreen } from '../screens/map/MapScreen';
 import { Tutorial } from '../screens/tutorial/Tutorial';
 import { useActions, useSelector } from '../store/AppContext';
-import { selectActiveGroup } from '../store/selectors';
+import { selectActiveGroupId } from '../store/selectors';
 import { sizes } from '../theme/tokens';
 
 /** The map with the list sheet and the tutorial above it. */
 export function MapTab({ navigation }) {
-  const groupId = useSelector((state) => selectActiveGroup(state).id);
+  const groupId = useSelector(selectActiveGroupId);
   const isListOpen = useSelector((state) => state.listPosition !== 'closed');
   const isTutorialDue = useSelector((state) => !state.settings.tutorialDone && state.loadProblem === null);
   const isFocused = useIsFocused();

@@ -77,17 +77,18 @@ export function createAppStore(services) {
   function start() {
     const stopFunctions = [
       network.watchConnection((isOnline) => store.setState({ isOnline })),
-      store.subscribe(
-        (state) => state.loadStatus === 'ready',
-        (isReady) =>
-          isReady &&
-          stopFunctions.push(
-            positionTracking.start(),
-            distanceRefresh.start(),
-            startAddressBackfill(store, database, places),
-          ),
-      ),
+      store.subscribe((state) => state.loadStatus, startBackgroundWork),
     ];
+
+    function startBackgroundWork(loadStatus) {
+      if (loadStatus !== 'ready') return;
+      stopFunctions.push(
+        positionTracking.start(),
+        distanceRefresh.start(),
+        startAddressBackfill(store, database, places),
+      );
+    }
+
     restoreDistanceCache().then(loadRecords);
     return () => stopFunctions.forEach((stop) => stop());
   }

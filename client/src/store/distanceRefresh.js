@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { CACHE_LIFETIME_MS, getStraightDistance, isEntryFresh } from '../domain/distances';
 import { sortLocations } from '../domain/sorting';
 import { createRoutingPublisher } from './routingPublisher';
-import { selectActiveGroup, selectGroupLocations, selectLiveMeasurement } from './selectors';
+import { selectActiveGroupId, selectGroupLocations, selectLiveMeasurement } from './selectors';
 import { createTimer } from './timer';
 
 const BATCH_SIZE = 24;
@@ -13,7 +13,7 @@ const LOCATION_COUNT_WHILE_MOVING = 120;
 const FIRST_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 60_000;
 
-const selectMeasuredGroupId = (state) => state.exportGroupId ?? selectActiveGroup(state).id;
+const selectMeasuredGroupId = (state) => state.exportGroupId ?? selectActiveGroupId(state);
 const selectOrigin = (state) => selectLiveMeasurement(state, selectMeasuredGroupId(state)).origin;
 
 const selectNearestFirst = createSelector(

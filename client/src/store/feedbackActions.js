@@ -39,12 +39,10 @@ export function createFeedbackActions(store, reloadRecords) {
   /**
    * Runs `task`, which calls store actions and then does whatever follows their success. A free limit opens the
    * upgrade sheet and a failed write shows a toast; a purchase or Retry then calls `retry`.
-   * Resolves whether `task` completed.
    */
   async function runAction(task, retry = () => runAction(task)) {
     try {
       await task();
-      return true;
     } catch (error) {
       if (error instanceof LimitError) {
         openUpgrade({ quota: error.quota, onUnlocked: retry });
@@ -58,7 +56,6 @@ export function createFeedbackActions(store, reloadRecords) {
       } else {
         throw error;
       }
-      return false;
     }
   }
 

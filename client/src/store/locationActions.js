@@ -2,7 +2,7 @@ import { v4 as generateId } from 'uuid';
 
 import { getNextCustomOrder, moveInCustomOrder } from '../domain/customOrder';
 import { sortLocations } from '../domain/sorting';
-import { selectActiveGroup, selectGroupLocations } from './selectors';
+import { selectActiveGroupId, selectGroupLocations } from './selectors';
 
 function touchGroups(state, groupIds, timestamp) {
   return [...new Set(groupIds)].map((groupId) => ({ ...state.groups.get(groupId), modifiedAt: timestamp }));
@@ -79,7 +79,7 @@ export function createLocationActions(store, database) {
   function restoreLocation(location, isUndo) {
     return database.commit(
       (state) => {
-        const groupId = state.groups.has(location.groupId) ? location.groupId : selectActiveGroup(state).id;
+        const groupId = state.groups.has(location.groupId) ? location.groupId : selectActiveGroupId(state);
         return {
           locations: [{ ...location, groupId }],
           groups: touchGroups(state, [groupId], new Date().toISOString()),

@@ -23,10 +23,13 @@ export const selectSortedGroups = createSelector(
 );
 
 /** The oldest group replaces a deleted active group, because no later change alters which one that is. */
-export function selectActiveGroup(state) {
-  return (
-    state.groups.get(state.settings.activeGroupId) ?? sortGroups(state.groups.values(), 'dateAdded').at(-1)
-  );
+export const selectActiveGroup = createSelector(
+  [(state) => state.groups, (state) => state.settings.activeGroupId],
+  (groups, activeGroupId) => groups.get(activeGroupId) ?? sortGroups(groups.values(), 'dateAdded').at(-1),
+);
+
+export function selectActiveGroupId(state) {
+  return selectActiveGroup(state).id;
 }
 
 const selectLocationsByGroupId = createSelector([(state) => state.locations], (locations) => {

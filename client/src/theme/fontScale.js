@@ -6,7 +6,7 @@ import { typography } from './tokens';
 
 /** Content follows the system up to 200%. Bars and floating controls stop earlier, to leave room for it. */
 const MAX_CONTENT_SCALE = 2;
-export const MAX_CONTROL_SCALE = 1.3;
+const MAX_CONTROL_SCALE = 1.3;
 
 const FontScaleContext = createContext(1);
 
@@ -18,11 +18,13 @@ export function useFontScale() {
   return useContext(FontScaleContext);
 }
 
+export function useControlFontScale() {
+  return Math.min(useFontScale(), MAX_CONTROL_SCALE);
+}
+
 /** Limits the text inside it to MAX_CONTROL_SCALE. */
 export function ControlFontScale({ children }) {
-  return (
-    <FontScaleProvider scale={Math.min(useFontScale(), MAX_CONTROL_SCALE)}>{children}</FontScaleProvider>
-  );
+  return <FontScaleProvider scale={useControlFontScale()}>{children}</FontScaleProvider>;
 }
 
 /** Whether side-by-side text should be stacked. */

@@ -10,7 +10,7 @@ import { STREET_ZOOM } from '../../domain/camera';
 import { hasSameCoordinates, roundPoint } from '../../domain/geo';
 import { buildPinPlace } from '../../domain/places';
 import { useSelector, useServices } from '../../store/AppContext';
-import { selectActiveGroup, selectMarkers } from '../../store/selectors';
+import { selectActiveGroupId, selectMarkers } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { Pin } from './Pin';
@@ -30,7 +30,7 @@ export function PlacementMap({
   onAdjust,
 }) {
   const { MapView } = useServices();
-  const markers = useSelector((state) => selectMarkers(state, selectActiveGroup(state).id));
+  const markers = useSelector((state) => selectMarkers(state, selectActiveGroupId(state)));
   const userPosition = useSelector((state) => state.userPosition);
   const insets = useSafeAreaInsets();
   const [mapType, setMapType] = useMapType();

@@ -8,7 +8,7 @@ import { getStraightDistance } from '../../domain/distances';
 import { formatMeasuredDistance } from '../../domain/formatting';
 import { isPlaceSaved } from '../../domain/places';
 import { useSelector } from '../../store/AppContext';
-import { selectActiveGroup, selectGroupLocations, selectMeasurement } from '../../store/selectors';
+import { selectActiveGroupId, selectGroupLocations, selectMeasurement } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { SearchResultRow } from './SearchResultRow';
@@ -31,7 +31,7 @@ const MESSAGES = {
 
 /** Covers the map with the outcome of `search`, which comes from `usePlaceSearch`. */
 export function SearchResults({ search, onSelect, onDropPin }) {
-  const groupId = useSelector((state) => selectActiveGroup(state).id);
+  const groupId = useSelector(selectActiveGroupId);
   const savedLocations = useSelector(selectGroupLocations, groupId);
   const origin = useSelector((state) => selectMeasurement(state, groupId).origin);
   const unit = useSelector((state) => state.settings.unit);

@@ -12,7 +12,7 @@ import { getStraightDistance } from '../../domain/distances';
 import { formatCoordinates, formatMeasuredDistance, formatTravel } from '../../domain/formatting';
 import { useSelector } from '../../store/AppContext';
 import {
-  selectActiveGroup,
+  selectActiveGroupId,
   selectDistances,
   selectDistanceStatus,
   selectMeasurement,
@@ -25,7 +25,7 @@ const DISTANCE_MIN_WIDTH = 120;
 
 /** Returns the distance that the map and the list show; a draft has only a straight line. */
 function useDistanceTexts(location) {
-  const groupId = useSelector((state) => selectActiveGroup(state).id);
+  const groupId = useSelector(selectActiveGroupId);
   const measurement = useSelector(selectMeasurement, groupId);
   const knownDistance = useSelector(selectDistances, groupId).get(location.id);
   const isLocating = useSelector(selectDistanceStatus, groupId) === 'locating';

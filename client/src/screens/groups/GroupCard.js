@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatCount, formatDay } from '../../domain/formatting';
 import { useActions, useSelector } from '../../store/AppContext';
-import { selectActiveGroup, selectGroupLocations, selectToday } from '../../store/selectors';
+import { selectActiveGroupId, selectGroupLocations, selectToday } from '../../store/selectors';
 import { useIsLargeText } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
@@ -15,7 +15,7 @@ import { GroupMenu } from './GroupMenu';
 
 export function GroupCard({ group }) {
   const locations = useSelector(selectGroupLocations, group.id);
-  const isActive = useSelector((state) => selectActiveGroup(state).id === group.id);
+  const isActive = useSelector((state) => selectActiveGroupId(state) === group.id);
   const today = useSelector(selectToday);
   const { showGroup, setListPosition } = useActions();
   const navigation = useNavigation();

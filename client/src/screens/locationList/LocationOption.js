@@ -4,11 +4,11 @@ import { Icon } from '../../components/Icon';
 import { SheetOption } from '../../components/SheetOption';
 import { formatAddress } from '../../domain/formatting';
 import { useSelector } from '../../store/AppContext';
-import { selectActiveGroup } from '../../store/selectors';
+import { selectActiveGroupId } from '../../store/selectors';
 import { radii } from '../../theme/tokens';
 
 function selectGroupPrefix(state, groupId) {
-  return groupId === selectActiveGroup(state).id ? '' : `${state.groups.get(groupId)?.name} · `;
+  return groupId === selectActiveGroupId(state) ? '' : `${state.groups.get(groupId)?.name} · `;
 }
 
 /** A location as a row of a sheet, with its group's name unless that is active. Other props go to SheetOption. */

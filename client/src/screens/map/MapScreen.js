@@ -8,7 +8,7 @@ import { useMapType } from '../../components/useMapType';
 import { getNextMarkerId } from '../../domain/markers';
 import { useActions, useSelector, useServices } from '../../store/AppContext';
 import { selectMarkers } from '../../store/selectors';
-import { ControlFontScale, MAX_CONTROL_SCALE, useFontScale } from '../../theme/fontScale';
+import { ControlFontScale, useControlFontScale } from '../../theme/fontScale';
 import { layout } from '../../theme/layout';
 import { LocationCallout } from './LocationCallout';
 import { MapControls } from './MapControls';
@@ -29,7 +29,7 @@ export function MapScreen({ groupId, viewport, sheetHeight }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const fontScale = Math.min(useFontScale(), MAX_CONTROL_SCALE);
+  const fontScale = useControlFontScale();
   const [mapType, setMapType] = useMapType();
   const [footerHeight, setFooterHeight] = useState(INITIAL_FOOTER_HEIGHT);
 

@@ -2,6 +2,7 @@ import { Camera, MapView, MarkerView } from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { toPoint, toPosition } from './geoJson';
 import { findMarkerIdsAt } from './markerGeometry';
@@ -97,7 +98,7 @@ export function MapboxMap({
   const textProps = { showsLabels, isOnImagery };
 
   return (
-    <View testID="map" style={[styles.container, !isInteractive && styles.inert]}>
+    <View testID="map" style={[styles.container, !isInteractive && layout.inert]}>
       {tokenStatus === 'missing' && <MissingTokenNotice />}
       {tokenStatus === 'set' && (
         <MapView
@@ -135,6 +136,5 @@ export function MapboxMap({
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, backgroundColor: colors.mapBackground },
-  inert: { pointerEvents: 'none' },
   map: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export function ReorderableList({ locations, renderRow, ...listProps }) {
 
   async function handleDrop({ data, from, to }) {
     if (from === to) return;
-    setDroppedOrder(data);
+    setDroppedOrder({ previousLocations: locations, data });
     device.triggerHaptic('selection');
     await moveLocation(data[to].id, to);
     setDroppedOrder(null);
@@ -33,7 +33,7 @@ export function ReorderableList({ locations, renderRow, ...listProps }) {
   return (
     <DraggableFlatList
       {...listProps}
-      data={droppedOrder ?? locations}
+      data={droppedOrder?.previousLocations === locations ? droppedOrder.data : locations}
       renderItem={({ item, drag, isActive, getIndex }) =>
         renderRow(item, {
           isDragging: isActive,

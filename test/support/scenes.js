@@ -5,35 +5,36 @@ const ERRANDS = { sample: 'errands' };
 const LONG = { sample: 'long' };
 const FULL = { sample: 'full' };
 
-const press =
+const pressControls =
   (...labels) =>
   async (app) => {
     for (const label of labels) await app.press(...[label].flat());
   };
 
-const chain =
+const chainSteps =
   (...steps) =>
   async (app) => {
     for (const step of steps) await step(app);
   };
 
-const fill = (label, text) => (app) => app.getField(label).fill(text);
+const fillField = (label, text) => (app) => app.getField(label).fill(text);
 const sortBy = (label) => (app) => app.sortBy(label);
-const evaluate = (callback) => (app) => app.page.evaluate(callback);
+const evaluateInPage = (callback) => (app) => app.page.evaluate(callback);
 const swipeRow = (app) => app.drag(app.rows.nth(1), -120, 0);
 const longPressRow = (app) => app.rows.first().click({ delay: 900 });
 const tapRow = (app) => app.rows.nth(1).click();
 
-const openList = press(/^Open list/);
-const openFullList = press(/^Open list/, 'Expand list');
-const openDetails = chain(openFullList, longPressRow, press('Details'));
-const openGroups = press(['Groups', 'tab']);
-const openGroupMenu = chain(openGroups, press(/^Options for/));
-const openSettings = press(['Settings', 'tab']);
-const openUpgrade = chain(openSettings, press('Buy unlock'));
-const openExport = chain(openList, press('Export PDF'));
-const search = (query) => chain(press('Add location'), fill('Search for a place', query));
-const measureFrom = (name) => press(/Change starting point$/, [name, 'radio']);
+const openList = pressControls(/^Open list/);
+const openFullList = pressControls(/^Open list/, 'Expand list');
+const openDetails = chainSteps(openFullList, longPressRow, pressControls('Details'));
+const openGroups = pressControls(['Groups', 'tab']);
+const openGroupMenu = chainSteps(openGroups, pressControls(/^Options for/));
+const openSettings = pressControls(['Settings', 'tab']);
+const openUpgrade = chainSteps(openSettings, pressControls('Buy unlock'));
+const openExport = chainSteps(openList, pressControls('Export PDF'));
+const searchPlaces = (query) =>
+  chainSteps(pressControls('Add location'), fillField('Search for a place', query));
+const measureFrom = (name) => pressControls(/Change starting point$/, [name, 'radio']);
 
 async function exportPdf(app) {
   const popupPromise = app.page.waitForEvent('popup');
@@ -43,77 +44,81 @@ async function exportPdf(app) {
 
 const MAP_SCENES = [
   ['tutorial-1', {}],
-  ['tutorial-2', {}, press('Next')],
-  ['tutorial-3', {}, press('Next', 'Next')],
-  ['tutorial-4', {}, press('Next', 'Next', 'Next')],
-  ['map-empty', {}, press('Skip')],
+  ['tutorial-2', {}, pressControls('Next')],
+  ['tutorial-3', {}, pressControls('Next', 'Next')],
+  ['tutorial-4', {}, pressControls('Next', 'Next', 'Next')],
+  ['map-empty', {}, pressControls('Skip')],
   ['map', ERRANDS],
-  ['map-callout', ERRANDS, press(/^Marker 4/)],
-  ['map-callout-long', LONG, chain(openList, tapRow)],
-  ['map-type-menu', ERRANDS, press('Map type', ['Satellite', 'radio'], 'Map type')],
+  ['map-callout', ERRANDS, pressControls(/^Marker 4/)],
+  ['map-callout-long', LONG, chainSteps(openList, tapRow)],
+  ['map-type-menu', ERRANDS, pressControls('Map type', ['Satellite', 'radio'], 'Map type')],
   ['map-location-off', { ...ERRANDS, permission: 'denied' }],
   ['map-locating', { ...ERRANDS, position: 'none' }],
-  ['map-group-switcher', LONG, press(/^Switch group/)],
+  ['map-group-switcher', LONG, pressControls(/^Switch group/)],
 ];
 
 const LIST_SCENES = [
   ['list-distance', ERRANDS, openList],
-  ['list-selected', ERRANDS, chain(openFullList, tapRow)],
-  ['list-date-swiped', ERRANDS, chain(openFullList, sortBy('Date added'), swipeRow)],
-  ['list-deleted', ERRANDS, chain(openFullList, swipeRow, press('Delete'))],
+  ['list-selected', ERRANDS, chainSteps(openFullList, tapRow)],
+  ['list-date-swiped', ERRANDS, chainSteps(openFullList, sortBy('Date added'), swipeRow)],
+  ['list-deleted', ERRANDS, chainSteps(openFullList, swipeRow, pressControls('Delete'))],
   [
     'list-custom-offline',
     { ...ERRANDS, network: 'offline' },
-    chain(openFullList, sortBy('Custom'), (app) =>
+    chainSteps(openFullList, sortBy('Custom'), (app) =>
       app.drag(app.page.getByTestId('drag-handle').first(), 0, 60, { isReleased: false }),
     ),
   ],
   [
     'list-filtered-location-off',
     { ...ERRANDS, permission: 'denied' },
-    chain(openList, fill('Filter by name or address', 'mar')),
+    chainSteps(openList, fillField('Filter by name or address', 'mar')),
   ],
-  ['list-sort-menu', { ...ERRANDS, permission: 'denied' }, chain(openFullList, press(/^Sort:/))],
-  ['list-no-match', ERRANDS, chain(openList, fill('Filter by name or address', 'zebra'))],
-  ['list-other-groups', ERRANDS, chain(openList, fill('Filter by name or address', 'alder'))],
-  ['list-empty', {}, chain(press('Skip'), openList)],
+  ['list-sort-menu', { ...ERRANDS, permission: 'denied' }, chainSteps(openFullList, pressControls(/^Sort:/))],
+  ['list-no-match', ERRANDS, chainSteps(openList, fillField('Filter by name or address', 'zebra'))],
+  ['list-other-groups', ERRANDS, chainSteps(openList, fillField('Filter by name or address', 'alder'))],
+  ['list-empty', {}, chainSteps(pressControls('Skip'), openList)],
   ['list-routing-failed', { ...ERRANDS, routing: 'failed' }, openFullList],
   ['list-locating', { ...ERRANDS, position: 'none' }, openFullList],
   [
     'list-refreshing',
     ERRANDS,
-    chain(
+    chainSteps(
       openFullList,
-      evaluate(() => {
+      evaluateInPage(() => {
         const { places, position } = globalThis.nearmarkPreview;
         places.getDistances = () => new Promise(() => {});
         position.moveTo({ latitude: 45.526, longitude: -122.6765 });
       }),
     ),
   ],
-  ['list-origin-sheet', ERRANDS, chain(openList, press(/Change starting point$/))],
-  ['list-from-location', ERRANDS, chain(openList, measureFrom(/^Gym/), tapRow)],
-  ['list-from-other-group', ERRANDS, chain(openList, measureFrom(/^Dry Cleaner/))],
-  ['list-row-actions', LONG, chain(openFullList, longPressRow)],
-  ['list-long', LONG, chain(openSettings, press(['Kilometres', 'radio'], ['Map', 'tab']), openFullList)],
+  ['list-origin-sheet', ERRANDS, chainSteps(openList, pressControls(/Change starting point$/))],
+  ['list-from-location', ERRANDS, chainSteps(openList, measureFrom(/^Gym/), tapRow)],
+  ['list-from-other-group', ERRANDS, chainSteps(openList, measureFrom(/^Dry Cleaner/))],
+  ['list-row-actions', LONG, chainSteps(openFullList, longPressRow)],
+  [
+    'list-long',
+    LONG,
+    chainSteps(openSettings, pressControls(['Kilometres', 'radio'], ['Map', 'tab']), openFullList),
+  ],
   [
     'list-5000',
     { sample: '5000', network: 'offline' },
-    chain(openFullList, (app) =>
+    chainSteps(openFullList, (app) =>
       app.page.getByTestId('location-list').evaluate((list) => (list.scrollTop = 200_000)),
     ),
   ],
 ];
 
 const EDITING_SCENES = [
-  ['add', ERRANDS, press('Add location')],
-  ['add-results', ERRANDS, search('coffee')],
-  ['add-preview', ERRANDS, chain(search('coffee'), press(/^Blue Kettle/))],
+  ['add', ERRANDS, pressControls('Add location')],
+  ['add-results', ERRANDS, searchPlaces('coffee')],
+  ['add-preview', ERRANDS, chainSteps(searchPlaces('coffee'), pressControls(/^Blue Kettle/))],
   [
     'add-street-only',
     ERRANDS,
-    chain(
-      evaluate(() => {
+    chainSteps(
+      evaluateInPage(() => {
         const street = {
           name: 'Mill Road',
           address: 'Mill Road, Riverton',
@@ -123,86 +128,98 @@ const EDITING_SCENES = [
         };
         globalThis.nearmarkPreview.places.searchPlaces = async () => [street];
       }),
-      search('99 Mill Road'),
-      press(/^Mill Road/),
+      searchPlaces('99 Mill Road'),
+      pressControls(/^Mill Road/),
     ),
   ],
   ['add-saved', ERRANDS, (app) => app.addBySearch('kettle', 'Blue Kettle')],
-  ['add-no-results', ERRANDS, search('zebra')],
-  ['add-offline', { ...ERRANDS, network: 'offline' }, search('coffee')],
-  ['add-coordinates', ERRANDS, search('48.8584, 2.2945')],
-  ['add-pin', ERRANDS, press('Drop a pin', 'Map type', ['Hybrid', 'radio'])],
-  ['add-pin-offline', { ...ERRANDS, network: 'offline' }, press('Drop a pin')],
-  ['edit-new', ERRANDS, chain(search('coffee'), press(/^Blue Kettle/, 'Save'))],
+  ['add-no-results', ERRANDS, searchPlaces('zebra')],
+  ['add-offline', { ...ERRANDS, network: 'offline' }, searchPlaces('coffee')],
+  ['add-coordinates', ERRANDS, searchPlaces('48.8584, 2.2945')],
+  ['add-pin', ERRANDS, pressControls('Drop a pin', 'Map type', ['Hybrid', 'radio'])],
+  ['add-pin-offline', { ...ERRANDS, network: 'offline' }, pressControls('Drop a pin')],
+  ['edit-new', ERRANDS, chainSteps(searchPlaces('coffee'), pressControls(/^Blue Kettle/, 'Save'))],
   ['edit', ERRANDS, openDetails],
   ['edit-long', LONG, openDetails],
   [
     'edit-invalid',
     { ...ERRANDS, permission: 'denied' },
-    chain(openDetails, fill('Name', ' '), press('Save')),
+    chainSteps(openDetails, fillField('Name', ' '), pressControls('Save')),
   ],
   [
     'edit-storage-full',
     { ...ERRANDS, storage: 'full' },
-    chain(openDetails, fill('Name', 'Chemist'), press('Save')),
+    chainSteps(openDetails, fillField('Name', 'Chemist'), pressControls('Save')),
   ],
-  ['edit-discard', ERRANDS, chain(openDetails, fill('Name', 'Chemist'), press('Back'))],
-  ['edit-delete', LONG, chain(openDetails, press('Delete'))],
-  ['edit-copy', ERRANDS, chain(openDetails, press('Copy to group', [/^My Locations/, 'checkbox']))],
-  ['edit-navigate', ERRANDS, chain(openDetails, press('Navigate'))],
-  ['edit-navigate-no-apps', { ...ERRANDS, mapsApps: 'none' }, chain(openDetails, press('Navigate'))],
+  ['edit-discard', ERRANDS, chainSteps(openDetails, fillField('Name', 'Chemist'), pressControls('Back'))],
+  ['edit-delete', LONG, chainSteps(openDetails, pressControls('Delete'))],
+  [
+    'edit-copy',
+    ERRANDS,
+    chainSteps(openDetails, pressControls('Copy to group', [/^My Locations/, 'checkbox'])),
+  ],
+  ['edit-navigate', ERRANDS, chainSteps(openDetails, pressControls('Navigate'))],
+  [
+    'edit-navigate-no-apps',
+    { ...ERRANDS, mapsApps: 'none' },
+    chainSteps(openDetails, pressControls('Navigate')),
+  ],
 ];
 
 const OTHER_SCENES = [
   ['groups', ERRANDS, openGroups],
   ['groups-menu', LONG, openGroupMenu],
-  ['groups-rename', ERRANDS, chain(openGroupMenu, press('Rename'))],
-  ['groups-delete', ERRANDS, chain(openGroupMenu, press('Delete'))],
+  ['groups-rename', ERRANDS, chainSteps(openGroupMenu, pressControls('Rename'))],
+  ['groups-delete', ERRANDS, chainSteps(openGroupMenu, pressControls('Delete'))],
   ['settings', ERRANDS, openSettings],
-  ['settings-unlocked', ERRANDS, chain(openUpgrade, press(/^Buy for/))],
-  ['upgrade-limit', FULL, press('Drop a pin', 'Save')],
+  ['settings-unlocked', ERRANDS, chainSteps(openUpgrade, pressControls(/^Buy for/))],
+  ['upgrade-limit', FULL, pressControls('Drop a pin', 'Save')],
   [
     'upgrade-purchasing',
     ERRANDS,
-    chain(
+    chainSteps(
       openUpgrade,
-      evaluate(() => {
+      evaluateInPage(() => {
         globalThis.nearmarkPreview.billing.buyUnlock = () => new Promise(() => {});
       }),
-      press(/^Buy for/),
+      pressControls(/^Buy for/),
     ),
   ],
-  ['upgrade-cancelled', { ...ERRANDS, purchase: 'cancelled' }, chain(openUpgrade, press(/^Buy for/))],
-  ['upgrade-failed', { ...ERRANDS, purchase: 'failed' }, chain(openUpgrade, press(/^Buy for/))],
-  ['upgrade-nothing-to-restore', ERRANDS, chain(openUpgrade, press('Restore'))],
+  [
+    'upgrade-cancelled',
+    { ...ERRANDS, purchase: 'cancelled' },
+    chainSteps(openUpgrade, pressControls(/^Buy for/)),
+  ],
+  ['upgrade-failed', { ...ERRANDS, purchase: 'failed' }, chainSteps(openUpgrade, pressControls(/^Buy for/))],
+  ['upgrade-nothing-to-restore', ERRANDS, chainSteps(openUpgrade, pressControls('Restore'))],
   ['upgrade-unavailable', { ...ERRANDS, purchase: 'unavailable' }, openUpgrade],
   ['export', ERRANDS, openExport],
   ['export-offline', { ...LONG, network: 'offline' }, openExport],
-  ['export-empty', {}, chain(press('Skip'), openExport)],
+  ['export-empty', {}, chainSteps(pressControls('Skip'), openExport)],
   [
     'export-failed',
     ERRANDS,
-    chain(
+    chainSteps(
       openExport,
-      evaluate(() => {
+      evaluateInPage(() => {
         window.open = () => null;
       }),
-      press('Export and share'),
+      pressControls('Export and share'),
       (app) => app.getControl('Retry').waitFor(),
     ),
   ],
   [
     'export-running',
     ERRANDS,
-    chain(
+    chainSteps(
       openExport,
-      evaluate(() => {
+      evaluateInPage(() => {
         globalThis.nearmarkPreview.pdf.printPdf = () => new Promise(() => {});
       }),
-      press('Export and share'),
+      pressControls('Export and share'),
     ),
   ],
-  ['export-limit', ERRANDS, chain(openExport, exportPdf, exportPdf)],
+  ['export-limit', ERRANDS, chainSteps(openExport, exportPdf, exportPdf)],
 ];
 
 /** Stores `entries` as the app's data and starts it again. */
@@ -230,10 +247,14 @@ const STARTUP_SCENES = [
   [
     'startup-recovery',
     ERRANDS,
-    chain(openDetails, breakMapsAppList, press('Navigate'), waitForText('went wrong')),
+    chainSteps(openDetails, breakMapsAppList, pressControls('Navigate'), waitForText('went wrong')),
   ],
-  ['startup-damaged', {}, chain(restartWith({ entitlement: '{' }), waitForText('set aside'))],
-  ['startup-newer-format', {}, chain(restartWith({ formatVersion: '2' }), waitForText('Update Nearmark'))],
+  ['startup-damaged', {}, chainSteps(restartWith({ entitlement: '{' }), waitForText('set aside'))],
+  [
+    'startup-newer-format',
+    {},
+    chainSteps(restartWith({ formatVersion: '2' }), waitForText('Update Nearmark')),
+  ],
 ];
 
 export const SCENES = [...MAP_SCENES, ...LIST_SCENES, ...EDITING_SCENES, ...OTHER_SCENES, ...STARTUP_SCENES];

@@ -1,14 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { getRows, openDetails, openList, perform, press, renderApp, typeText } from '../support/renderApp';
+import {
+  getRows,
+  openDetails,
+  openList,
+  runAndSettle,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 
-const pressBackButton = () => perform(() => DeviceEventEmitter.emit('hardwareBackPress', { timeStamp: 0 }));
+const pressBackButton = () =>
+  runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress', { timeStamp: 0 }));
 
 test('back closes a menu first and the list after it', async () => {
   await renderApp({ sample: 'errands' });
   await openList();
-  await press(/^Sort:/);
+  await pressControl(/^Sort:/);
 
   await pressBackButton();
   expect(screen.queryByLabelText('Date added')).toBeNull();
@@ -20,8 +29,8 @@ test('back closes a menu first and the list after it', async () => {
 
 test('back closes only the topmost of two sheets', async () => {
   await renderApp({ sample: 'errands' });
-  await press(/^Switch group/);
-  await press('New group');
+  await pressControl(/^Switch group/);
+  await pressControl('New group');
 
   await pressBackButton();
 

@@ -4,16 +4,16 @@ import { createFaultyStorage } from '../support/faultyStorage';
 import {
   addBySearch,
   chooseRowCommand,
-  fire,
+  fireAndSettle,
   getMap,
   getMapPosition,
   getRow,
   getRowLabels,
   openDetails,
   openList,
-  perform,
+  runAndSettle,
   performAccessibilityAction,
-  press,
+  pressControl,
   renderApp,
   renderFreshInstall,
   restartApp,
@@ -27,7 +27,7 @@ test('acceptance 1: a fresh install shows the tutorial, then the empty "My Locat
   await renderApp();
   expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(screen.getByText('My Locations')).toBeOnTheScreen();
   expect(screen.getByText('No locations yet')).toBeOnTheScreen();
@@ -47,11 +47,11 @@ test('acceptance 2: a saved search result is a marker and a row with an address'
 test('acceptance 3: a dropped pin is stored with sourceType pin and an address', async () => {
   const { storage, places } = await renderFreshInstall();
 
-  await press('Drop a pin');
+  await pressControl('Drop a pin');
   await performAccessibilityAction(getMap(), 'panNorth');
-  await press('Save');
+  await pressControl('Save');
   await typeText('Name', 'Gym');
-  await press('Save');
+  await pressControl('Save');
 
   const [latitude, longitude] = places.reverseGeocode.mock.lastCall;
   expect(storage.getRecords('location:')).toMatchObject([
@@ -77,12 +77,12 @@ test('acceptance 4: three locations sort nearest first in the chosen unit', asyn
 
 test('acceptance 5: switching the unit shows every distance in km', async () => {
   await renderApp({ sample: 'errands' });
-  await press('Marker 3: Post Office');
+  await pressControl('Marker 3: Post Office');
   await openList();
 
-  await press('Settings');
-  await press('Kilometres');
-  await press('Map');
+  await pressControl('Settings');
+  await pressControl('Kilometres');
+  await pressControl('Map');
 
   expect(screen.getByLabelText(/^Details: Post Office, 1\.8 km/)).toBeOnTheScreen();
   expect(getRowLabels()).toEqual(Array(6).fill(expect.stringMatching(/\d k?m\b/)));
@@ -92,7 +92,7 @@ test('acceptance 5: switching the unit shows every distance in km', async () => 
 test('acceptance 6: in airplane mode the list shows straight-line distances', async () => {
   const { network } = await renderApp({ sample: 'errands' });
 
-  await perform(() => network.setOnline(false));
+  await runAndSettle(() => network.setOnline(false));
   await openList();
 
   expect(getRowLabels()).toEqual(Array(6).fill(expect.stringMatching(/≈ \d\.\d mi/)));
@@ -105,11 +105,11 @@ test('acceptance 7: fit all shows both markers and the user, and a row centres i
   for (let step = 0; step < 9; step += 1) await performAccessibilityAction(getMap(), 'panWest');
   expect(screen.queryByLabelText(/^Marker/)).toBeNull();
 
-  await press('Fit all');
+  await pressControl('Fit all');
   expect(screen.getAllByLabelText(/^Marker|^Your position/)).toHaveLength(3);
 
   await openList();
-  await fire(getRow('Gym'), 'press');
+  await fireAndSettle(getRow('Gym'), 'press');
   expect(getMapPosition('Marker 1: Gym').fromCenter).toBeCloseTo(0);
   expect(screen.queryByLabelText('Marker 2: Farmers Market')).toBeNull();
 });
@@ -117,10 +117,10 @@ test('acceptance 7: fit all shows both markers and the user, and a row centres i
 test('acceptance 8: saving a 21st free location opens Upgrade and saves nothing', async () => {
   const { storage } = await renderApp({ sample: 'full' });
 
-  await press('Add location');
+  await pressControl('Add location');
   await typeText('Search for a place', 'kettle');
-  await press(/^Blue Kettle/);
-  await press('Save');
+  await pressControl(/^Blue Kettle/);
+  await pressControl('Save');
 
   expect(screen.getByText('You have saved all 20 free locations.')).toBeOnTheScreen();
   expect(storage.getRecords('location:')).toHaveLength(20);
@@ -129,8 +129,8 @@ test('acceptance 8: saving a 21st free location opens Upgrade and saves nothing'
 test('acceptance 9: a third free group opens Upgrade', async () => {
   await renderApp({ sample: 'errands' });
 
-  await press('Groups');
-  await press('New group');
+  await pressControl('Groups');
+  await pressControl('New group');
 
   expect(screen.getByText('You have used your 2 free groups.')).toBeOnTheScreen();
 });
@@ -139,13 +139,13 @@ test('acceptance 10: a copy in another group is independent of its original', as
   const { storage } = await renderApp({ sample: 'errands' });
 
   await openDetails('Gym');
-  await press('Copy to group');
-  await press(/^My Locations/);
-  await press('Copy to 1 group');
-  await press('Back');
+  await pressControl('Copy to group');
+  await pressControl(/^My Locations/);
+  await pressControl('Copy to 1 group');
+  await pressControl('Back');
   await chooseRowCommand('Gym', 'Details');
   await typeText('Name', 'Climbing gym');
-  await press('Save');
+  await pressControl('Save');
 
   const copies = storage.getRecords('location:').filter(({ address }) => address.startsWith('17 Foundry'));
   expect(copies.map(({ name, groupId }) => [name, groupId === 'errands'])).toEqual([
@@ -156,18 +156,18 @@ test('acceptance 10: a copy in another group is independent of its original', as
 
 test('acceptance 12: a purchase lifts the limits, and Restore unlocks a reinstall', async () => {
   const services = await renderApp({ sample: 'full' });
-  await press('Settings');
-  await press('Buy unlock');
-  await press('Buy for $4.99');
-  await press('Map');
+  await pressControl('Settings');
+  await pressControl('Buy unlock');
+  await pressControl('Buy for $4.99');
+  await pressControl('Map');
   await addBySearch('kettle', 'Blue Kettle');
   expect(services.storage.getRecords('location:')).toHaveLength(21);
 
   await restartApp(services, { storage: createFaultyStorage() });
-  await press('Skip');
-  await press('Settings');
+  await pressControl('Skip');
+  await pressControl('Settings');
   expect(screen.getByText('Free version')).toBeOnTheScreen();
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText('Unlocked')).toBeOnTheScreen();
 });

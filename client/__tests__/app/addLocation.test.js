@@ -9,9 +9,9 @@ import {
   getMapProps,
   getRowLabels,
   openList,
-  perform,
+  runAndSettle,
   performAccessibilityAction,
-  press,
+  pressControl,
   renderApp,
   renderFreshInstall,
   typeText,
@@ -23,7 +23,7 @@ const OFFLINE_MESSAGE = 'Search needs a connection; drop a pin instead';
 
 async function renderSearch(options) {
   const services = await renderApp({ sample: 'errands', ...options });
-  await press('Add location');
+  await pressControl('Add location');
   return services;
 }
 
@@ -42,7 +42,7 @@ describe('search', () => {
 
   test('is biased to the centre of the map', async () => {
     const { places } = await renderFreshInstall();
-    await press('Add location');
+    await pressControl('Add location');
 
     await typeText(SEARCH_LABEL, ' blue   kettle ');
 
@@ -60,8 +60,8 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, 'juniper');
     await typeText(SEARCH_LABEL, 'kettle');
 
-    await perform(() => calls[1].resolve([FAKE_PLACES[1]]));
-    await perform(() => calls[0].resolve([FAKE_PLACES[0]]));
+    await runAndSettle(() => calls[1].resolve([FAKE_PLACES[1]]));
+    await runAndSettle(() => calls[0].resolve([FAKE_PLACES[0]]));
 
     expect(screen.getByText('Blue Kettle Café')).toBeOnTheScreen();
     expect(screen.queryByText('Juniper Coffee')).toBeNull();
@@ -83,12 +83,12 @@ describe('search', () => {
     await renderSearch();
     await typeText(SEARCH_LABEL, 'coffee');
 
-    await press(/^Blue Kettle/);
+    await pressControl(/^Blue Kettle/);
     expect(getMapProps().callout).toMatchObject({
       latitude: FAKE_PLACES[1].lat,
       longitude: FAKE_PLACES[1].lng,
     });
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Daybreak Roasters')).toBeOnTheScreen();
   });
@@ -99,10 +99,10 @@ describe('search', () => {
       { ...FAKE_PLACES[1], name: 'Mill Road', address: 'Mill Road, Riverton' },
     ]);
     await typeText(SEARCH_LABEL, '99 Mill Road');
-    await press(/^Mill Road, Street only/);
+    await pressControl(/^Mill Road, Street only/);
     expect(screen.getByText(/^No\. 99 isn’t on the map/)).toBeOnTheScreen();
 
-    await press('Move pin');
+    await pressControl('Move pin');
 
     expect(places.reverseGeocode).toHaveBeenLastCalledWith(FAKE_PLACES[1].lat, FAKE_PLACES[1].lng);
   });
@@ -110,9 +110,9 @@ describe('search', () => {
   test('Save opens the form prefilled', async () => {
     await renderSearch();
     await typeText(SEARCH_LABEL, 'kettle');
-    await press(/^Blue Kettle/);
+    await pressControl(/^Blue Kettle/);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Blue Kettle Café');
     expect(screen.getByLabelText('Group: Saturday errands')).toBeOnTheScreen();
@@ -133,7 +133,7 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, 'coffee');
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
 
-    await press('Drop a pin instead');
+    await pressControl('Drop a pin instead');
 
     expect(screen.getByLabelText('Drop pin')).toBeChecked();
   });
@@ -144,7 +144,7 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, 'kettle');
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Blue Kettle Café')).toBeOnTheScreen();
   });
@@ -152,10 +152,10 @@ describe('search', () => {
   test('at the free limit keeps the draft, which continues after a purchase', async () => {
     await renderSearch({ sample: 'full' });
     await typeText(SEARCH_LABEL, 'kettle');
-    await press(/^Blue Kettle/);
-    await press('Save');
+    await pressControl(/^Blue Kettle/);
+    await pressControl('Save');
 
-    await press('Buy for $4.99');
+    await pressControl('Buy for $4.99');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Blue Kettle Café');
   });
@@ -166,9 +166,9 @@ describe('pasted coordinates', () => {
     const { storage } = await renderSearch({ isOnline: false });
 
     await typeText(SEARCH_LABEL, '22.9519° S, 43.2105° W');
-    await press(/^Pin at these coordinates/);
-    await press('Save');
-    await press('Save');
+    await pressControl(/^Pin at these coordinates/);
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect(storage.getRecords('location:').at(-1)).toMatchObject({
       latitude: -22.9519,
@@ -190,7 +190,7 @@ describe('a pin', () => {
     services.places.reverseGeocode.mockImplementation(async (lat) => ({
       address: `${lat} Mill Road, Riverton`,
     }));
-    await press('Drop a pin');
+    await pressControl('Drop a pin');
     return services;
   }
 
@@ -214,8 +214,8 @@ describe('a pin', () => {
     const { storage } = await renderPin();
 
     fireEvent(getMap(), 'accessibilityAction', { nativeEvent: { actionName: 'panNorth' } });
-    await press('Save');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     const [{ latitude, address }] = storage.getRecords('location:');
     expect(address).toBe(`${latitude} Mill Road, Riverton`);
@@ -227,30 +227,30 @@ describe('a pin', () => {
     await performAccessibilityAction(getMap(), 'panNorth');
     await performAccessibilityAction(getMap(), 'panNorth');
 
-    await perform(() => calls[0].resolve({ address: 'Old Street' }));
+    await runAndSettle(() => calls[0].resolve({ address: 'Old Street' }));
 
     expect(screen.getByText('Finding the address…')).toBeOnTheScreen();
   });
 
   test('saved offline shows its coordinates until its address arrives', async () => {
     const { network } = await renderPin({ isOnline: false });
-    await press('Save');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Save');
     await openList();
     expect(getRowLabels()[0]).toContain('45.52310, -122.67650');
 
-    await perform(() => network.setOnline(true));
+    await runAndSettle(() => network.setOnline(true));
 
     expect(getRowLabels()[0]).toContain('45.5231 Mill Road');
   });
 
   test('has its own map type', async () => {
     await renderPin();
-    await press('Map type');
-    await press('Hybrid');
+    await pressControl('Map type');
+    await pressControl('Hybrid');
     expect(getMapProps().mapType).toBe('hybrid');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getMapProps().mapType).toBe('standard');
   });

@@ -6,7 +6,7 @@ import {
   getControl,
   getRowNames,
   openDetails,
-  press,
+  pressControl,
   renderApp,
   renderFreshInstall,
   typeText,
@@ -37,10 +37,10 @@ test('Save stores the name, notes, colour and group', async () => {
 
   await typeText('Name', '  Pool ');
   await typeText('Notes', 'Lane 3\nBring a towel');
-  await press('Teal');
-  await press(/^Group:/);
-  await press(/^My Locations/);
-  await press('Save');
+  await pressControl('Teal');
+  await pressControl(/^Group:/);
+  await pressControl(/^My Locations/);
+  await pressControl('Save');
 
   expect(getStoredGym()).toMatchObject({
     name: 'Pool',
@@ -54,7 +54,7 @@ test('Save returns to the map, whose list shows the change', async () => {
   await renderDetails();
 
   await typeText('Name', 'Pool');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getRowNames()).toContain('Pool');
   expect(screen.getByText('Saved “Pool”')).toBeOnTheScreen();
@@ -68,7 +68,7 @@ test.each([
   const { getStoredGym } = await renderDetails();
 
   await typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByLabelText(label).props.value).toBe(text);
@@ -77,8 +77,8 @@ test.each([
 
 test('a double tap on Save writes a new location once', async () => {
   const { storage } = await renderFreshInstall();
-  await press('Drop a pin');
-  await press('Save');
+  await pressControl('Drop a pin');
+  await pressControl('Save');
   const saveButton = getControl('Save');
 
   fireEvent.press(saveButton);
@@ -92,9 +92,9 @@ test('a copy takes what the form shows, before it is saved', async () => {
   const { storage } = await renderDetails();
   await typeText('Notes', 'Lane 3');
 
-  await press('Copy to group');
-  await press(/^My Locations/);
-  await press('Copy to 1 group');
+  await pressControl('Copy to group');
+  await pressControl(/^My Locations/);
+  await pressControl('Copy to 1 group');
 
   expect(storage.getRecords('location:').at(-1)).toMatchObject({
     notes: 'Lane 3',
@@ -107,7 +107,7 @@ describe('when storage is full', () => {
     const services = await renderDetails();
     services.storage.faults.isFull = true;
     await typeText('Name', 'Pool');
-    await press('Save');
+    await pressControl('Save');
     return services;
   }
 
@@ -123,7 +123,7 @@ describe('when storage is full', () => {
     await typeText('Name', 'Lido');
     storage.faults.isFull = false;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getStoredGym().name).toBe('Lido');
   });
@@ -132,7 +132,7 @@ describe('when storage is full', () => {
 describe('leaving', () => {
   test('an unchanged form asks nothing', async () => {
     await renderDetails();
-    await press('Back');
+    await pressControl('Back');
     expect(getRowNames()).toContain('Gym');
   });
 
@@ -140,8 +140,8 @@ describe('leaving', () => {
     await renderDetails();
     await typeText('Name', 'Pool');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pool');
   });
@@ -150,8 +150,8 @@ describe('leaving', () => {
     await renderDetails();
     await typeText('Name', 'Pool');
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(getRowNames()).toContain('Gym');
   });
@@ -161,8 +161,8 @@ describe('Delete', () => {
   test('does nothing until it is confirmed', async () => {
     const { getStoredGym } = await renderDetails();
 
-    await press('Delete');
-    await press('Cancel');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(getStoredGym().name).toBe('Gym');
   });
@@ -171,8 +171,8 @@ describe('Delete', () => {
     const { getStoredGym } = await renderDetails();
     await typeText('Name', 'Pool');
 
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Delete');
+    await pressControl('Delete');
 
     expect(getStoredGym()).toBeUndefined();
     expect(getRowNames()).toHaveLength(5);

@@ -8,8 +8,8 @@ import {
   advanceTime,
   getControl,
   openList,
-  perform,
-  press,
+  runAndSettle,
+  pressControl,
   renderApp,
   restartApp,
   typeText,
@@ -29,7 +29,7 @@ function buildShopEntries(values) {
 
 async function openExport() {
   await openList();
-  await press('Export PDF');
+  await pressControl('Export PDF');
 }
 
 /** Opens the export of "Saturday errands", with no export used. */
@@ -40,13 +40,13 @@ async function renderExport(options) {
 }
 
 async function pressAndExport(label = 'Export and share') {
-  await press(label);
+  await pressControl(label);
   await advanceTime(EXPORT_DURATION_MS);
 }
 
 async function chooseGroup(name) {
-  await press(/^Group:/);
-  await press(new RegExp(`^${name},`));
+  await pressControl(/^Group:/);
+  await pressControl(new RegExp(`^${name},`));
 }
 
 function getPreview() {
@@ -116,7 +116,7 @@ describe('the form', () => {
   test('an empty group leads to its map', async () => {
     await renderExport({ sample: 'long' });
     await chooseGroup('My Locations');
-    await press('Go to the map');
+    await pressControl('Go to the map');
 
     expect(screen.queryByText('Nothing to export yet')).not.toBeOnTheScreen();
     expect(screen.getAllByText('No locations yet')).not.toHaveLength(0);
@@ -154,8 +154,8 @@ describe('the document', () => {
     await pressAndExport();
     const capturedLabels = getPreviewMarkerLabels();
 
-    await perform(() => position.moveTo({ latitude: 45.56, longitude: -122.66 }));
-    await perform(() => captures[0].resolve('data:,'));
+    await runAndSettle(() => position.moveTo({ latitude: 45.56, longitude: -122.66 }));
+    await runAndSettle(() => captures[0].resolve('data:,'));
 
     expect(getTableLabels(pdf)).toEqual(capturedLabels);
     expect(getPreviewMarkerLabels()).not.toEqual(capturedLabels);
@@ -168,13 +168,13 @@ describe('the document', () => {
       return <PreviewMap {...props} />;
     }
     const { pdf } = await renderExport({ MapView: SlowMap });
-    await perform(reportReady);
+    await runAndSettle(reportReady);
     await chooseGroup('My Locations');
 
     await pressAndExport();
     expect(pdf.captureMap).not.toHaveBeenCalled();
 
-    await perform(reportReady);
+    await runAndSettle(reportReady);
     await advanceTime(EXPORT_DURATION_MS);
     expect(pdf.captureMap).toHaveBeenCalledTimes(1);
   });
@@ -237,9 +237,9 @@ describe('counting', () => {
   test('a render that finishes after its timeout is neither shared nor counted', async () => {
     const { pdf } = await renderExport();
     const renders = deferCalls(pdf.printPdf);
-    await press('Export and share');
+    await pressControl('Export and share');
     await advanceTime(RENDER_TIMEOUT_MS);
-    await perform(() => renders[0].resolve('file:///cache/late.pdf'));
+    await runAndSettle(() => renders[0].resolve('file:///cache/late.pdf'));
 
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(pdf.sharePdf).not.toHaveBeenCalled();
@@ -250,8 +250,8 @@ describe('counting', () => {
     const { pdf } = await renderExport();
     const renders = deferCalls(pdf.printPdf);
     await pressAndExport();
-    await press('Back');
-    await perform(() => renders[0].resolve('file:///cache/late.pdf'));
+    await pressControl('Back');
+    await runAndSettle(() => renders[0].resolve('file:///cache/late.pdf'));
 
     expect(pdf.sharePdf).not.toHaveBeenCalled();
     expect(screen.queryByText(FAILURE_MESSAGE)).not.toBeOnTheScreen();
@@ -271,7 +271,7 @@ describe('the free limit', () => {
 
   test('a used-up quota offers the unlock', async () => {
     await renderExport({ entries: buildShopEntries({ exportsUsed: 3 }) });
-    await press('Unlock');
+    await pressControl('Unlock');
 
     expect(getControl(/^Buy for/)).toBeOnTheScreen();
   });

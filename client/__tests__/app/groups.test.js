@@ -1,21 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
-import { openGroupMenu, press, renderApp, renderFreshInstall, sortBy, typeText } from '../support/renderApp';
+import {
+  openGroupMenu,
+  pressControl,
+  renderApp,
+  renderFreshInstall,
+  sortBy,
+  typeText,
+} from '../support/renderApp';
 
 const getCardLabels = () => screen.getAllByTestId('group-card').map((card) => card.props.accessibilityLabel);
 const getCardNames = () => getCardLabels().map((label) => label.split(',')[0]);
 
 async function createGroup(name) {
-  await press('Groups');
-  await press('New group');
+  await pressControl('Groups');
+  await pressControl('New group');
   await typeText('Group name', name);
-  await press('Create');
+  await pressControl('Create');
 }
 
 test('a card shows the name, the location count and the modified date', async () => {
   await renderApp({ sample: 'errands' });
 
-  await press('Groups');
+  await pressControl('Groups');
 
   expect(getCardLabels()).toEqual([
     'My Locations, 8 locations · Modified Jan 3',
@@ -31,9 +38,9 @@ test.each([
   await renderFreshInstall();
   await createGroup('Work');
   await openGroupMenu('My Locations');
-  await press('Rename');
+  await pressControl('Rename');
   await typeText('Group name', 'Home');
-  await press('Rename');
+  await pressControl('Rename');
 
   await sortBy(sortLabel);
 
@@ -42,11 +49,11 @@ test.each([
 
 test('a group picker uses the same order', async () => {
   await renderApp({ sample: 'errands' });
-  await press('Groups');
+  await pressControl('Groups');
   await sortBy('Date modified');
-  await press('Map');
+  await pressControl('Map');
 
-  await press(/^Switch group/);
+  await pressControl(/^Switch group/);
 
   expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Saturday errands/);
 });
@@ -62,9 +69,9 @@ test.each([
 
 test('tapping a group shows it fitted on the map', async () => {
   await renderApp({ sample: 'errands' });
-  await press('Groups');
+  await pressControl('Groups');
 
-  await press(/^My Locations,/);
+  await pressControl(/^My Locations,/);
 
   expect(screen.getByLabelText(/^Switch group: My Locations/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(8);
@@ -74,7 +81,7 @@ test('deleting asks first, with the location count', async () => {
   const { storage } = await renderApp({ sample: 'errands' });
   await openGroupMenu('Saturday errands');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText('This also deletes its 6 locations. You can’t undo it.')).toBeOnTheScreen();
   expect(storage.getRecords('location:')).toHaveLength(14);
@@ -84,8 +91,8 @@ test('a confirmed deletion removes the group and its locations', async () => {
   const { storage } = await renderApp({ sample: 'errands' });
   await openGroupMenu('Saturday errands');
 
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   expect(getCardNames()).toEqual(['My Locations']);
   expect(storage.getRecords('location:')).toHaveLength(8);
@@ -95,7 +102,7 @@ test('a group’s menu opens Export for that group', async () => {
   await renderApp({ sample: 'errands' });
   await openGroupMenu('My Locations');
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(screen.getByLabelText('Group: My Locations')).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { openList, perform, renderApp, sortBy } from '../support/renderApp';
+import { openList, runAndSettle, renderApp, sortBy } from '../support/renderApp';
 
 function setAppState(status) {
   const [, listener] = AppState.addEventListener.mock.calls.findLast(([eventName]) => eventName === 'change');
-  return perform(() => listener(status));
+  return runAndSettle(() => listener(status));
 }
 
 test('permission granted in system settings shows when the app returns', async () => {

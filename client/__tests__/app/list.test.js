@@ -9,16 +9,16 @@ import { buildLineEntries, getPointNorth } from '../support/records';
 import {
   addBySearch,
   advanceTime,
-  fire,
+  fireAndSettle,
   getMapProps,
   getRow,
   getRowLabels,
   getRowNames,
   getRows,
   openList,
-  perform,
+  runAndSettle,
   performAccessibilityAction,
-  press,
+  pressControl,
   renderApp,
   renderFreshInstall,
   restartApp,
@@ -52,13 +52,13 @@ async function renderList(options = { sample: 'errands' }) {
 }
 
 const layOutList = (height) =>
-  fire(screen.getByTestId('location-list-area'), 'layout', {
+  fireAndSettle(screen.getByTestId('location-list-area'), 'layout', {
     nativeEvent: { layout: { width: 430, height } },
   });
 
 describe('the sheet', () => {
   const dragSheet = (translationY) =>
-    perform(() =>
+    runAndSettle(() =>
       fireGestureHandler(getByGestureTestId('list-sheet-drag'), [{ translationY, velocityY: 0 }]),
     );
 
@@ -76,7 +76,7 @@ describe('the sheet', () => {
 
   test('closes when the Map tab is tapped again', async () => {
     await renderList();
-    await press('Map');
+    await pressControl('Map');
     expect(getRows()).toEqual([]);
   });
 
@@ -88,9 +88,9 @@ describe('the sheet', () => {
 
   test('lowers to half, highlights the row and opens its callout when a row is tapped', async () => {
     await renderList();
-    await press('Expand list');
+    await pressControl('Expand list');
 
-    await fire(getRow('Gym'), 'press');
+    await fireAndSettle(getRow('Gym'), 'press');
 
     expect(screen.getByLabelText('Expand list')).toBeOnTheScreen();
     expect(getRow('Gym')).toBeSelected();
@@ -100,7 +100,7 @@ describe('the sheet', () => {
   test('opens scrolled to the selected row', async () => {
     const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
     await renderApp({ sample: 'errands' });
-    await press('Marker 6: Farmers Market');
+    await pressControl('Marker 6: Farmers Market');
 
     await openList();
     await layOutList(200);
@@ -110,7 +110,7 @@ describe('the sheet', () => {
 
   test('switches between driving and walking', async () => {
     await renderList();
-    await press('Walking');
+    await pressControl('Walking');
     expect(getRowLabels()[0]).toMatch(/0\.3 mi, 6 min$/);
   });
 
@@ -149,8 +149,8 @@ describe('sorting', () => {
     await restartApp(services);
     await openList();
     expect(screen.getByLabelText('Sort: Name')).toBeOnTheScreen();
-    await press(/^Switch group/);
-    await press(/^My Locations/);
+    await pressControl(/^Switch group/);
+    await pressControl(/^My Locations/);
 
     expect(screen.getByLabelText('Sort: Distance')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('sorting', () => {
     await renderList({ sample: 'errands', permission: 'blocked' });
     expect(getRowNames()).toEqual(NEAREST_FIRST.toSorted());
 
-    await press('Sort: Name');
+    await pressControl('Sort: Name');
 
     expect(screen.getByLabelText('Distance')).toBeDisabled();
   });
@@ -177,7 +177,7 @@ describe('custom order', () => {
     const list = screen.UNSAFE_getByType(DraggableFlatList);
     const [first, ...others] = list.props.data;
 
-    await fire(list, 'dragEnd', { from: 0, to: 2, data: others.toSpliced(2, 0, first) });
+    await fireAndSettle(list, 'dragEnd', { from: 0, to: 2, data: others.toSpliced(2, 0, first) });
     await restartApp(services);
     await openList();
 
@@ -230,7 +230,7 @@ describe('the filter', () => {
     await renderList();
     await typeText(FILTER_LABEL, 'dental');
 
-    await press(/^Maple Dental, My Locations/);
+    await pressControl(/^Maple Dental, My Locations/);
 
     expect(screen.getByLabelText(/^My Locations, 8 locations/)).toBeOnTheScreen();
     expect(getRow('Maple Dental')).toBeSelected();
@@ -248,7 +248,7 @@ describe('the filter', () => {
     await typeText(FILTER_LABEL, 'zebra');
     expect(screen.getByText('No matching locations')).toBeOnTheScreen();
 
-    await press('Show all');
+    await pressControl('Show all');
 
     expect(getRowNames()).toEqual(NEAREST_FIRST);
   });
@@ -257,11 +257,11 @@ describe('the filter', () => {
 describe('distances', () => {
   test('are the same in the row, the callout and the details', async () => {
     await renderList();
-    await fire(getRow('Gym'), 'press');
+    await fireAndSettle(getRow('Gym'), 'press');
     expect(getRow('Gym')).toHaveTextContent(/1\.8 mi7 min/);
     expect(screen.getByLabelText(/^Details:/)).toHaveTextContent(/1\.8 mi · 7 min drive/);
 
-    await press(/^Details:/);
+    await pressControl(/^Details:/);
 
     expect(screen.getByText('1.8 mi')).toBeOnTheScreen();
     expect(screen.getByText('7 min drive')).toBeOnTheScreen();
@@ -271,7 +271,7 @@ describe('distances', () => {
     const { places, position } = await renderList();
     deferCalls(places.getDistances);
 
-    await perform(() => position.moveTo(getPointNorth(300)));
+    await runAndSettle(() => position.moveTo(getPointNorth(300)));
 
     expect(within(getRow('Gym')).getByText('1.8 mi')).toHaveStyle({ color: colors.textOutdated });
   });
@@ -279,10 +279,10 @@ describe('distances', () => {
   test('return when Retry succeeds after a failure', async () => {
     const { places } = await renderList();
     places.getDistances.mockRejectedValueOnce(new Error('The request failed.'));
-    await press('Walking');
+    await pressControl('Walking');
     expect(getRowLabels()[0]).toContain('≈');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getRowLabels()[0]).not.toContain('≈');
     expect(screen.queryByText('Showing straight-line distances')).toBeNull();
@@ -295,10 +295,10 @@ describe('distances', () => {
     const { position } = await renderList();
     const event = { nativeEvent: { contentOffset: { x: 0, y: 0 } } };
 
-    await fire(screen.getByTestId(testId), startEvent, event);
-    await perform(() => position.moveTo(getPointNorth(4000)));
+    await fireAndSettle(screen.getByTestId(testId), startEvent, event);
+    await runAndSettle(() => position.moveTo(getPointNorth(4000)));
     expect(getRowNames()).toEqual(NEAREST_FIRST);
-    await fire(screen.getByTestId(testId), endEvent, event);
+    await fireAndSettle(screen.getByTestId(testId), endEvent, event);
 
     expect(getRowNames()[0]).toBe('Farmers Market');
   });
@@ -306,20 +306,20 @@ describe('distances', () => {
 
 test('a swipe that closes another row still keeps the order until it ends', async () => {
   const { position } = await renderList();
-  await fire(getRow('Gym'), 'swipeableOpenStartDrag');
-  await fire(getRow('Gym'), 'swipeableWillOpen');
+  await fireAndSettle(getRow('Gym'), 'swipeableOpenStartDrag');
+  await fireAndSettle(getRow('Gym'), 'swipeableWillOpen');
 
-  await fire(getRow('Post Office'), 'swipeableOpenStartDrag');
-  await fire(getRow('Gym'), 'swipeableWillClose');
-  await perform(() => position.moveTo(getPointNorth(4000)));
+  await fireAndSettle(getRow('Post Office'), 'swipeableOpenStartDrag');
+  await fireAndSettle(getRow('Gym'), 'swipeableWillClose');
+  await runAndSettle(() => position.moveTo(getPointNorth(4000)));
 
   expect(getRowNames()).toEqual(NEAREST_FIRST);
 });
 
 describe('measuring from a saved location', () => {
   async function measureFrom(name) {
-    await press(/Change starting point$/);
-    await press(new RegExp(`^${name},`));
+    await pressControl(/Change starting point$/);
+    await pressControl(new RegExp(`^${name},`));
   }
 
   test('shows it as the start in the header, the list and the map', async () => {
@@ -336,10 +336,10 @@ describe('measuring from a saved location', () => {
     await renderList();
     await measureFrom('Gym');
 
-    await fire(getRow('Post Office'), 'press');
+    await fireAndSettle(getRow('Post Office'), 'press');
     expect(getRowLabels()[1]).toMatch(/from Gym$/);
     expect(screen.getByLabelText(/^Details:/)).toHaveTextContent(/drive from Gym/);
-    await press(/^Details:/);
+    await pressControl(/^Details:/);
 
     expect(screen.getByText(/min drive from Gym$/)).toBeOnTheScreen();
   });
@@ -371,9 +371,9 @@ describe('a long list', () => {
     const contentSize = { width: 430, height: 5000 * 72 };
     const list = screen.getByTestId('location-list');
 
-    await fire(list, 'layout', { nativeEvent: { layout: layoutMeasurement } });
-    await fire(list, 'contentSizeChange', contentSize.width, contentSize.height);
-    await fire(list, 'scroll', {
+    await fireAndSettle(list, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+    await fireAndSettle(list, 'contentSizeChange', contentSize.width, contentSize.height);
+    await fireAndSettle(list, 'scroll', {
       nativeEvent: { contentOffset: { x: 0, y: 2500 * 72 }, contentSize, layoutMeasurement },
     });
     for (let batch = 0; batch < 10; batch += 1) await advanceTime();
@@ -391,7 +391,7 @@ describe('a long list', () => {
     const getRowProps = () => screen.UNSAFE_getAllByType(RowContent).map(({ props }) => props);
     const propsBefore = getRowProps();
 
-    await perform(() => position.moveTo(getPointNorth(meters)));
+    await runAndSettle(() => position.moveTo(getPointNorth(meters)));
 
     expect(getRowProps().filter((props, index) => props !== propsBefore[index])).toEqual([]);
   });

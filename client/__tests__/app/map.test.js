@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakePosition, DEFAULT_POSITION } from '../../../dev/standIns/position';
 import {
   addBySearch,
-  fire,
+  fireAndSettle,
   getMap,
   getMapPosition,
   getMapProps,
   openList,
-  perform,
+  runAndSettle,
   performAccessibilityAction,
-  press,
+  pressControl,
   renderApp,
   renderFreshInstall,
   sortBy,
@@ -32,25 +32,25 @@ test('markers have their location’s colour and the number of the current sort'
 test('a marker’s callout has its name, its distance and Details', async () => {
   await renderErrands();
 
-  await press('Marker 2: Juniper Coffee');
+  await pressControl('Marker 2: Juniper Coffee');
 
   expect(screen.getByLabelText(/^Details:/)).toHaveTextContent('Juniper Coffee0.6 mi · 2 min driveDetails');
 });
 
 test('Details opens the location', async () => {
   await renderErrands();
-  await press('Marker 2: Juniper Coffee');
+  await pressControl('Marker 2: Juniper Coffee');
 
-  await press(/^Details:/);
+  await pressControl(/^Details:/);
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Pick up beans. Closes at 2 pm.');
 });
 
 test('a tap on the map closes the callout', async () => {
   await renderErrands();
-  await press('Marker 2: Juniper Coffee');
+  await pressControl('Marker 2: Juniper Coffee');
 
-  await fire(screen.getByTestId('map-background'), 'press');
+  await fireAndSettle(screen.getByTestId('map-background'), 'press');
 
   expect(screen.queryByLabelText(/^Details:/)).toBeNull();
 });
@@ -62,7 +62,7 @@ test('two locations at the same coordinates are selected in turn', async () => {
 
   const selectedIds = [];
   for (let tapCount = 0; tapCount < 2; tapCount += 1) {
-    await press('Marker 1: Gym');
+    await pressControl('Marker 1: Gym');
     selectedIds.push(getMapProps().selectedMarkerId);
   }
 
@@ -82,8 +82,8 @@ test('the list button names the nearest location', async () => {
 test('the group switcher shows another group’s markers', async () => {
   await renderErrands();
 
-  await press(/^Switch group/);
-  await press(/^My Locations/);
+  await pressControl(/^Switch group/);
+  await pressControl(/^My Locations/);
 
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(8);
 });
@@ -91,8 +91,8 @@ test('the group switcher shows another group’s markers', async () => {
 test.each(['Satellite', 'Hybrid'])('the map switches to %s without changing the default', async (label) => {
   const { storage } = await renderErrands();
 
-  await press('Map type');
-  await press(label);
+  await pressControl('Map type');
+  await pressControl(label);
 
   expect(getMapProps().mapType).toBe(label.toLowerCase());
   expect(storage.getRecords('settings')).toMatchObject([{ mapType: 'standard' }]);
@@ -102,7 +102,7 @@ test('My location centres the user', async () => {
   await renderErrands();
   await performAccessibilityAction(getMap(), 'panEast');
 
-  await press('My location');
+  await pressControl('My location');
 
   expect(getMapPosition('Your position').fromCenter).toBeCloseTo(0);
 });
@@ -114,9 +114,9 @@ test('Fit all includes a distant user, and a second tap frames the markers only'
   });
   await renderErrands({ position });
 
-  await press('Fit all');
+  await pressControl('Fit all');
   expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
-  await press('Fit all');
+  await pressControl('Fit all');
 
   expect(screen.queryByLabelText('Your position')).toBeNull();
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(6);
@@ -125,7 +125,7 @@ test('Fit all includes a distant user, and a second tap frames the markers only'
 test('the empty group’s Add button opens search', async () => {
   await renderFreshInstall();
 
-  await press('Add');
+  await pressControl('Add');
 
   expect(screen.getByLabelText('Search for a place')).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ describe('without location permission', () => {
   test('Enable asks again while the system allows it', async () => {
     await renderErrands({ permission: 'askable' });
 
-    await press('Enable');
+    await pressControl('Enable');
 
     expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe('without location permission', () => {
   test('Enable opens system settings once it does not', async () => {
     const { position } = await renderErrands({ permission: 'blocked' });
 
-    await press('Enable');
+    await pressControl('Enable');
 
     expect(position.getSettingsOpenCount()).toBe(1);
   });
@@ -161,7 +161,7 @@ test('the map says that it is finding the user until the first fix', async () =>
   });
   expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
 
-  await perform(() => position.moveTo(DEFAULT_POSITION));
+  await runAndSettle(() => position.moveTo(DEFAULT_POSITION));
 
   expect(screen.queryByText('Finding your location…')).toBeNull();
 });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { fire, press, renderApp } from '../support/renderApp';
+import { fireAndSettle, pressControl, renderApp } from '../support/renderApp';
 
 async function renderSheet() {
   await renderApp({ sample: 'errands' });
-  await press(/^Switch group/);
+  await pressControl(/^Switch group/);
 }
 
 test('a tap on the backdrop closes a sheet', async () => {
   await renderSheet();
-  await fire(screen.getByTestId('backdrop', { includeHiddenElements: true }), 'press');
+  await fireAndSettle(screen.getByTestId('backdrop', { includeHiddenElements: true }), 'press');
   expect(screen.queryByText('Show a group')).toBeNull();
 });
 
@@ -20,7 +20,7 @@ test('screen readers skip the screen under a sheet', async () => {
 
 test('screen readers skip a sheet under another', async () => {
   await renderSheet();
-  await press('New group');
+  await pressControl('New group');
   expect(screen.queryByText('Show a group')).toBeNull();
   expect(screen.getByText('Room for every place')).toBeOnTheScreen();
 });

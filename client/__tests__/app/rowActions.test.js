@@ -5,13 +5,13 @@ import { DEFAULT_POSITION } from '../../../dev/standIns/position';
 import { buildLineEntries } from '../support/records';
 import {
   chooseRowCommand,
-  fire,
+  fireAndSettle,
   getRow,
   getRowNames,
   openDetails,
   openList,
   performAccessibilityAction,
-  press,
+  pressControl,
   renderApp,
   sortBy,
   typeText,
@@ -23,14 +23,14 @@ async function renderList(options) {
   return services;
 }
 
-const swipeRow = (name) => fire(getRow(name), 'swipeableOpenStartDrag', 'left');
+const swipeRow = (name) => fireAndSettle(getRow(name), 'swipeableOpenStartDrag', 'left');
 
 describe('deleting from the list', () => {
   test('a swipe deletes at once, with a haptic and an Undo toast', async () => {
     const { device } = await renderList();
     await swipeRow('Gym');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(getRowNames()).not.toContain('Gym');
     expect(screen.getByText('Deleted “Gym”')).toBeOnTheScreen();
@@ -43,7 +43,7 @@ describe('deleting from the list', () => {
     const namesBefore = getRowNames();
     await chooseRowCommand('Hardware Store', 'Delete');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRowNames()).toEqual(namesBefore);
   });
@@ -54,7 +54,7 @@ describe('deleting from the list', () => {
     await chooseRowCommand('Post Office', 'Delete');
     expect(screen.getByText('Deleted 2 locations')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(storage.getRecords('location:')).toHaveLength(20);
   });
@@ -71,7 +71,7 @@ describe('copying', () => {
     await renderList();
     await swipeRow('Gym');
 
-    await press('Copy to group');
+    await pressControl('Copy to group');
 
     expect(screen.getByLabelText(/^My Locations/)).not.toBeChecked();
     expect(screen.getByLabelText('Copy')).toBeDisabled();
@@ -81,12 +81,12 @@ describe('copying', () => {
     const { storage } = await renderList({ entries: buildLineEntries(1) });
     await chooseRowCommand('Stop 1', 'Copy to group');
     for (const name of ['Second', 'Third']) {
-      await press('New group');
+      await pressControl('New group');
       await typeText('Group name', name);
-      await press('Create');
+      await pressControl('Create');
     }
 
-    await press('Copy to 2 groups');
+    await pressControl('Copy to 2 groups');
 
     expect(new Set(storage.getRecords('location:').map(({ groupId }) => groupId)).size).toBe(3);
     expect(screen.getByText('Copied to 2 groups')).toBeOnTheScreen();
@@ -95,11 +95,11 @@ describe('copying', () => {
   test('at the free limit continues after a purchase', async () => {
     const { storage } = await renderList({ sample: 'full' });
     await chooseRowCommand('Gym', 'Copy to group');
-    await press(/^My Locations/);
-    await press('Copy to 1 group');
+    await pressControl(/^My Locations/);
+    await pressControl('Copy to 1 group');
     expect(storage.getRecords('location:')).toHaveLength(20);
 
-    await press('Buy for $4.99');
+    await pressControl('Buy for $4.99');
 
     expect(storage.getRecords('location:')).toHaveLength(21);
   });
@@ -116,10 +116,10 @@ describe('navigating', () => {
 
   test('hands the location and the travel mode to the chosen app', async () => {
     const { mapsApps } = await renderList();
-    await press('Walking');
+    await pressControl('Walking');
     await chooseRowCommand('Gym', 'Navigate');
 
-    await press('Google Maps');
+    await pressControl('Google Maps');
 
     expect(mapsApps.openedDirections).toMatchObject([
       { appId: 'google', destination: { name: 'Gym' }, origin: DEFAULT_POSITION, mode: 'walking' },
@@ -132,9 +132,9 @@ describe('navigating', () => {
       mapsApps: createFakeMapsApps({ apps: [] }),
     });
     await openDetails('Stop 1');
-    await press('Navigate');
+    await pressControl('Navigate');
 
-    await press(/^Copy coordinates,/);
+    await pressControl(/^Copy coordinates,/);
 
     expect(device.copyText).toHaveBeenCalledWith('45.54109, -122.67650');
   });
@@ -144,7 +144,7 @@ describe('navigating', () => {
     await renderList({ mapsApps: { ...createFakeMapsApps(), openDirections } });
     await chooseRowCommand('Gym', 'Navigate');
 
-    await press('Waze');
+    await pressControl('Waze');
 
     expect(screen.getByText('Couldn’t open Waze.')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PreviewMap } from '../../../dev/standIns/map/PreviewMap';
 import { createFaultyStorage } from '../support/faultyStorage';
 import { buildLineEntries } from '../support/records';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const PROBLEM_TITLE = 'Some saved data couldn’t be opened';
 
@@ -18,7 +18,7 @@ test('the user is told about a damaged record and continues with the others', as
   await renderWithValue('location:line-location-2', '{"id":');
   expect(screen.getByText('Nearmark set aside 1 damaged item and opened the rest.')).toBeOnTheScreen();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(2);
 });
@@ -35,7 +35,7 @@ test('a failed load can be tried again', async () => {
   expect(screen.getByText(PROBLEM_TITLE)).toBeOnTheScreen();
   storage.faults.failsToList = false;
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(3);
 });
@@ -57,7 +57,7 @@ test('a render error shows a recovery screen that restarts the app', async () =>
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   isBroken = false;
 
-  await press('Restart Nearmark');
+  await pressControl('Restart Nearmark');
 
   expect(screen.getAllByLabelText(/^Marker/)).toHaveLength(6);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { newServer } from 'mock-xmlhttprequest';
 
-import { advanceTime, getRowLabels, openList, press, renderApp, typeText } from '../support/renderApp';
+import { advanceTime, getRowLabels, openList, pressControl, renderApp, typeText } from '../support/renderApp';
 
 // This mock server has no routes, so it never answers. axios looks for the class when it loads.
 global.XMLHttpRequest = newServer().MockXhr;
@@ -24,7 +24,7 @@ test('distances fall back to straight lines, with the banner, after 8 s', async 
 
 test('search asks for a connection after 8 s', async () => {
   await renderWithSilentServer();
-  await press('Add location');
+  await pressControl('Add location');
   await typeText('Search for a place', 'coffee');
   await advanceTime(7000);
   expect(screen.getByText('Searching…')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, restartApp } from '../support/renderApp';
+import { pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const queryStep = () => screen.queryByText(/^Step \d of 4$/);
 
@@ -9,7 +9,7 @@ test('the steps are search, pin, list and fit all', async () => {
 
   for (const title of ['Add a place', 'Or drop a pin', 'See which is closest']) {
     expect(screen.getByText(title)).toBeOnTheScreen();
-    await press('Next');
+    await pressControl('Next');
   }
 
   expect(screen.getByText('See everything at once')).toBeOnTheScreen();
@@ -19,7 +19,7 @@ test.each([[['Skip']], [['Next', 'Next', 'Next', 'Done']]])(
   '%j ends it for later launches',
   async (labels) => {
     const services = await renderApp();
-    for (const label of labels) await press(label);
+    for (const label of labels) await pressControl(label);
 
     await restartApp(services);
 
@@ -31,16 +31,16 @@ test('location permission is requested only after it', async () => {
   const { position } = await renderApp();
   await expect(position.getPermission()).resolves.toBe('askable');
 
-  await press('Skip');
+  await pressControl('Skip');
 
   await expect(position.getPermission()).resolves.toBe('granted');
 });
 
 test('Settings replays it', async () => {
   await renderApp({ sample: 'errands' });
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press('Replay tutorial');
+  await pressControl('Replay tutorial');
 
   expect(queryStep()).toHaveTextContent('Step 1 of 4');
 });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../../test/fakes/billing';
-import { perform, press, renderApp } from '../support/renderApp';
+import { runAndSettle, pressControl, renderApp } from '../support/renderApp';
 import { deferCalls } from '../support/services';
 
 const BUY_LABEL = 'Buy for $4.99';
 
 async function renderUpgrade(billing = createFakeBilling()) {
   const services = await renderApp({ sample: 'errands', billing });
-  await press('Groups');
-  await press('New group');
+  await pressControl('Groups');
+  await pressControl('New group');
   return services;
 }
 
@@ -25,7 +25,7 @@ test('the sheet lists the limits and the store’s price', async () => {
 test('a purchase shows a toast, and the blocked action continues', async () => {
   await renderUpgrade();
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(screen.getByText('Nearmark is unlocked. No more limits.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Group name')).toBeOnTheScreen();
@@ -36,8 +36,8 @@ test('a second tap during a purchase buys nothing', async () => {
   const calls = deferCalls(billing.buyUnlock);
   await renderUpgrade(billing);
 
-  await press(BUY_LABEL);
-  await press('Purchasing…');
+  await pressControl(BUY_LABEL);
+  await pressControl('Purchasing…');
 
   expect(calls).toHaveLength(1);
 });
@@ -46,10 +46,10 @@ test('a purchase that completes after the sheet was closed unlocks without conti
   const billing = { ...createFakeBilling(), buyUnlock: jest.fn() };
   const calls = deferCalls(billing.buyUnlock);
   const { storage } = await renderUpgrade(billing);
-  await press(BUY_LABEL);
-  await press('Close');
+  await pressControl(BUY_LABEL);
+  await pressControl('Close');
 
-  await perform(() => calls[0].resolve({ outcome: 'purchased', purchaseId: 'late', purchasedAt: null }));
+  await runAndSettle(() => calls[0].resolve({ outcome: 'purchased', purchaseId: 'late', purchasedAt: null }));
 
   expect(storage.getRecords('entitlement')).toMatchObject([{ unlocked: true }]);
   expect(screen.queryByLabelText('Group name')).toBeNull();
@@ -61,7 +61,7 @@ test.each([
 ])('a %s purchase is explained and changes nothing', async (outcome, expectedMessage) => {
   const { storage } = await renderUpgrade(createFakeBilling({ outcome }));
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(storage.writtenKeys).not.toContain('entitlement');
@@ -69,7 +69,7 @@ test.each([
 
 test('Restore with nothing to restore is explained', async () => {
   await renderUpgrade();
-  await press('Restore');
+  await pressControl('Restore');
   expect(screen.getByText(/^No earlier purchase/)).toBeOnTheScreen();
 });
 

@@ -23,7 +23,7 @@ export async function advanceTime(durationMs = SETTLE_MS) {
 }
 
 /** Runs `action`, such as a control of a stand-in, and waits for the app to settle. */
-export async function perform(action) {
+export async function runAndSettle(action) {
   await act(async () => {
     action();
   });
@@ -40,7 +40,7 @@ export async function renderApp(options) {
 
 export async function renderFreshInstall(options) {
   const services = await renderApp(options);
-  await press('Skip');
+  await pressControl('Skip');
   return services;
 }
 
@@ -55,30 +55,30 @@ export function getControl(label) {
   return screen.getAllByLabelText(label).at(-1);
 }
 
-export async function fire(element, eventName, ...eventArguments) {
+export async function fireAndSettle(element, eventName, ...eventArguments) {
   fireEvent(element, eventName, ...eventArguments);
   await advanceTime();
 }
 
-export function press(label) {
-  return fire(getControl(label), 'press');
+export function pressControl(label) {
+  return fireAndSettle(getControl(label), 'press');
 }
 
 export function typeText(label, text) {
-  return fire(getControl(label), 'changeText', text);
+  return fireAndSettle(getControl(label), 'changeText', text);
 }
 
 export function performAccessibilityAction(element, actionName) {
-  return fire(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  return fireAndSettle(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 export function openList() {
-  return press(/^Open list/);
+  return pressControl(/^Open list/);
 }
 
 export async function sortBy(label) {
-  await press(/^Sort:/);
-  await press(label);
+  await pressControl(/^Sort:/);
+  await pressControl(label);
 }
 
 export function getRows() {
@@ -99,8 +99,8 @@ export function getRow(name) {
 }
 
 export async function chooseRowCommand(name, commandLabel) {
-  await fire(getRow(name), 'longPress');
-  await press(commandLabel);
+  await fireAndSettle(getRow(name), 'longPress');
+  await pressControl(commandLabel);
 }
 
 /** Opens a location's details from the list, and leaves the list open behind them. */
@@ -110,11 +110,11 @@ export async function openDetails(name) {
 }
 
 export async function addBySearch(query, resultName) {
-  await press('Add location');
+  await pressControl('Add location');
   await typeText('Search for a place', query);
-  await press(new RegExp(`^${resultName}`));
-  await press('Save');
-  await press('Save');
+  await pressControl(new RegExp(`^${resultName}`));
+  await pressControl('Save');
+  await pressControl('Save');
 }
 
 export function getMap() {
@@ -133,6 +133,6 @@ export function getMapPosition(label) {
 }
 
 export async function openGroupMenu(groupName) {
-  await press('Groups');
-  await press(`Options for ${groupName}`);
+  await pressControl('Groups');
+  await pressControl(`Options for ${groupName}`);
 }

@@ -19,7 +19,7 @@ export function startAddressBackfill(store, database, places) {
 
   async function fillAddress({ id, latitude, longitude }) {
     const { address } = await places.reverseGeocode(latitude, longitude);
-    await database.commit(({ locations }) =>
+    await database.commitChange(({ locations }) =>
       address !== '' && locations.has(id) ? { locations: [{ ...locations.get(id), address }] } : null,
     );
     if (address === '') addresslessIds.add(id);

@@ -128,7 +128,7 @@ export function createDatabase(store, storage) {
    * Writes a change, then shows it. This is the one point that enforces the free limits on groups and
    * locations; `isUndo` exempts a change that only reverses the one before it.
    */
-  function commit(buildChange, { isUndo = false } = {}) {
+  function commitChange(buildChange, { isUndo = false } = {}) {
     return enqueueOperation(async () => {
       const data = store.getState();
       const change = validateChange(buildChange(data) ?? {});
@@ -151,5 +151,5 @@ export function createDatabase(store, storage) {
     });
   }
 
-  return { loadRecords, commit, commitOptimistically };
+  return { loadRecords, commitChange, commitOptimistically };
 }

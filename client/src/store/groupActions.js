@@ -11,12 +11,12 @@ export function createGroupActions(database) {
   /** Resolves the new group's id. */
   async function createGroup(name) {
     const groupId = generateId();
-    await database.commit(() => ({ groups: [buildGroup(groupId, name, new Date().toISOString())] }));
+    await database.commitChange(() => ({ groups: [buildGroup(groupId, name, new Date().toISOString())] }));
     return groupId;
   }
 
   function renameGroup(groupId, name) {
-    return database.commit((state) =>
+    return database.commitChange((state) =>
       buildGroupUpdate(state, groupId, { name, modifiedAt: new Date().toISOString() }),
     );
   }
@@ -28,10 +28,10 @@ export function createGroupActions(database) {
 
   /** Deletes the group with its locations. Deleting the last group leaves a fresh default group. */
   async function deleteGroup(groupId) {
-    await database.commit((state) => ({
+    await database.commitChange((state) => ({
       removedLocationIds: selectGroupLocations(state, groupId).map((location) => location.id),
     }));
-    await database.commit((state) => {
+    await database.commitChange((state) => {
       if (state.groups.size > 1 || !state.groups.has(groupId)) return { removedGroupIds: [groupId] };
       return {
         groups: [buildDefaultGroup(new Date().toISOString())],

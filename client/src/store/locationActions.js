@@ -34,12 +34,12 @@ function buildAddition(state, drafts) {
 export function createLocationActions(store, database) {
   /** `draft` carries its own id, so that saving it twice stores one location. */
   function createLocation(draft) {
-    return database.commit((state) => buildAddition(state, [draft]));
+    return database.commitChange((state) => buildAddition(state, [draft]));
   }
 
   /** `values` holds name, notes, color and groupId. Another groupId moves the location to that group's end. */
   function updateLocation(locationId, values) {
-    return database.commit((state) => {
+    return database.commitChange((state) => {
       const location = state.locations.get(locationId);
       if (!location) return null;
       const timestamp = new Date().toISOString();
@@ -54,7 +54,7 @@ export function createLocationActions(store, database) {
 
   /** `values` replace fields of the copies, such as the unsaved edits of a form. */
   function copyLocation(locationId, groupIds, values) {
-    return database.commit((state) => {
+    return database.commitChange((state) => {
       const location = state.locations.get(locationId);
       if (!location) return null;
       return buildAddition(
@@ -65,7 +65,7 @@ export function createLocationActions(store, database) {
   }
 
   function reorderLocation(locationId, toIndex) {
-    return database.commit((state) => {
+    return database.commitChange((state) => {
       const location = state.locations.get(locationId);
       if (!location) return null;
       const orderedLocations = sortLocations(selectGroupLocations(state, location.groupId), 'custom');
@@ -77,7 +77,7 @@ export function createLocationActions(store, database) {
   }
 
   function restoreLocation(location, isUndo) {
-    return database.commit(
+    return database.commitChange(
       (state) => {
         const groupId = state.groups.has(location.groupId) ? location.groupId : selectActiveGroupId(state);
         return {
@@ -92,7 +92,7 @@ export function createLocationActions(store, database) {
   /** Resolves a function that restores the location whole, or null if it was already deleted. */
   async function deleteLocation(locationId) {
     let location;
-    await database.commit((state) => {
+    await database.commitChange((state) => {
       location = state.locations.get(locationId);
       return location && { removedLocationIds: [locationId] };
     });

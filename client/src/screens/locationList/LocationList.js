@@ -97,11 +97,11 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     onScrollBeginDrag() {
-      distanceHold.hold('scroll');
+      distanceHold.holdForGesture('scroll');
       scroll.stopFollowing();
       handleRowOpen(null);
     },
-    onScrollEndDrag: () => distanceHold.release('scroll'),
+    onScrollEndDrag: () => distanceHold.releaseGesture('scroll'),
   };
 
   return (
@@ -109,8 +109,8 @@ export function LocationList({ groupId, sortMode, locations, query, footer, onCo
       testID="location-list-area"
       style={layout.fill}
       onLayout={scroll.handleLayout}
-      onTouchStart={() => distanceHold.hold('touch')}
-      onTouchCancel={() => distanceHold.release('touch')}
+      onTouchStart={() => distanceHold.holdForGesture('touch')}
+      onTouchCancel={() => distanceHold.releaseGesture('touch')}
       onTouchEnd={distanceHold.releaseAll}
     >
       {isReorderable ? (

@@ -22,7 +22,7 @@ export function SwipeableRow({ isRaised, distanceHold, onOpen, onCommand, childr
 
   function handleDragStart() {
     setIsRevealed(true);
-    distanceHold.hold(swipeableRef);
+    distanceHold.holdForGesture(swipeableRef);
     onOpen(swipeableRef);
   }
 
@@ -62,8 +62,8 @@ export function SwipeableRow({ isRaised, distanceHold, onOpen, onCommand, childr
       containerStyle={isRaised && styles.raised}
       onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableCloseStartDrag={handleDragStart}
-      onSwipeableWillOpen={() => distanceHold.release(swipeableRef)}
-      onSwipeableWillClose={() => distanceHold.release(swipeableRef)}
+      onSwipeableWillOpen={() => distanceHold.releaseGesture(swipeableRef)}
+      onSwipeableWillClose={() => distanceHold.releaseGesture(swipeableRef)}
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {children}

@@ -9,13 +9,13 @@ function createHold(startHold, endHold) {
   const activeGestures = new Set();
   let releaseTimeoutId = null;
 
-  function hold(gesture) {
+  function holdForGesture(gesture) {
     clearTimeout(releaseTimeoutId);
     activeGestures.add(gesture);
     startHold();
   }
 
-  function release(gesture) {
+  function releaseGesture(gesture) {
     activeGestures.delete(gesture);
     clearTimeout(releaseTimeoutId);
     if (activeGestures.size === 0) releaseTimeoutId = setTimeout(endHold, RELEASE_DELAY_MS);
@@ -23,7 +23,7 @@ function createHold(startHold, endHold) {
 
   function releaseAll() {
     activeGestures.clear();
-    release();
+    releaseGesture();
   }
 
   function dispose() {
@@ -31,11 +31,11 @@ function createHold(startHold, endHold) {
     endHold();
   }
 
-  return { hold, release, releaseAll, dispose };
+  return { holdForGesture, releaseGesture, releaseAll, dispose };
 }
 
 /**
- * Keeps the rows in their order while a finger is on them. `hold(gesture)` and `release(gesture)` take any value that
+ * Keeps the rows in their order while a finger is on them. `holdForGesture(gesture)` and `releaseGesture(gesture)` take any value that
  * identifies a gesture, and the distances update again when none is active.
  */
 export function useDistanceHold(groupId) {

@@ -28,6 +28,10 @@ test.each([
   [['apple', 'École', 'Zoo']],
   [['Äpfel', 'Bahn', 'Øresund', 'Park', 'Straße 9', 'Strasse 10']],
   [['Аптека', 'банк', 'Ёлка', 'Школа']],
+  [['Flat 2', 'Flat  10', 'Flat 11']],
+  [['Unit 9', 'Unit 010', 'Unit 11b', 'Unit 100a']],
+  [['شقة ٢', 'شقة ١٠']],
+  [['２号館', '１０号館']],
 ])('names sort as %j', (names) => {
   const locations = names.toReversed().map((name) => buildLocation({ name }));
   expect(getIds(sortLocations(locations, 'name', NO_DISTANCES))).toEqual(names);
@@ -39,6 +43,21 @@ test('names that differ only in case and accents sort by creation time', () => {
     buildLocation({ name: 'Café', createdAt: '2027-01-01T00:00:00.000Z' }),
   ];
   expect(getIds(sortLocations(locations, 'name', NO_DISTANCES))).toEqual(['Café', 'cafe']);
+});
+
+test('the name order equals that of a numeric collator', () => {
+  const collator = new Intl.Collator('en', { sensitivity: 'base', numeric: true });
+  const word = fc.oneof(fc.constantFrom('Flat', 'flat', 'Éa', 'ea', 'ß', 'ss', '-', '.', '('), fc.nat());
+  const name = fc.array(word, { minLength: 1, maxLength: 4 }).map((words) => words.join(' '));
+  fc.assert(
+    fc.property(fc.array(name), (names) => {
+      const locations = names.map((name, index) => buildLocation({ name, id: `id-${1000 + index}` }));
+      expect(sortLocations(locations, 'name', NO_DISTANCES)).toEqual(
+        locations.toSorted((first, second) => collator.compare(first.name, second.name)),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test.each(SORT_MODES)('the %s order does not depend on the input order', (sortMode) => {

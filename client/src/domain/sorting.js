@@ -1,4 +1,4 @@
-const nameCollator = new Intl.Collator('en', { sensitivity: 'base', numeric: true });
+import { sortByName } from './nameOrder';
 
 /** Compares ids or ISO 8601 timestamps by code unit. */
 function compareStrings(first, second) {
@@ -18,11 +18,8 @@ const NUMERIC_KEYS = {
 };
 
 function sortRecords(records, sortMode, distancesById) {
-  if (sortMode === 'name') {
-    return [...records].sort(
-      (first, second) => nameCollator.compare(first.name, second.name) || breakTie(first, second),
-    );
-  }
+  if (sortMode === 'name') return sortByName(records, breakTie);
+
   // Each key is computed once, and a comparison reads the records only to break a tie.
   const keys = records.map((record) => NUMERIC_KEYS[sortMode](record, distancesById));
   return records

@@ -172,16 +172,43 @@ describe('custom order', () => {
     return services;
   }
 
-  test('stores a dragged row’s position', async () => {
-    const services = await renderCustomList();
+  const DRAGGED_ORDER = ['Corner Pharmacy', 'Hardware Store', 'Post Office'];
+
+  function dragFirstRowToThird() {
     const list = screen.UNSAFE_getByType(DraggableFlatList);
     const [first, ...others] = list.props.data;
+    // The handler's promise is not returned, because it stays pending until the write ends.
+    return runAndSettle(() => {
+      list.props.onDragEnd({ from: 0, to: 2, data: others.toSpliced(2, 0, first) });
+    });
+  }
 
-    await fireAndSettle(list, 'dragEnd', { from: 0, to: 2, data: others.toSpliced(2, 0, first) });
+  test('stores a dragged row’s position', async () => {
+    const services = await renderCustomList();
+
+    await dragFirstRowToThird();
     await restartApp(services);
     await openList();
 
-    expect(getRowNames().slice(0, 3)).toEqual(['Corner Pharmacy', 'Hardware Store', 'Post Office']);
+    expect(getRowNames().slice(0, 3)).toEqual(DRAGGED_ORDER);
+  });
+
+  test('shows the dragged order while it is being stored', async () => {
+    const { storage } = await renderCustomList();
+    deferCalls(jest.spyOn(storage, 'multiSet'));
+
+    await dragFirstRowToThird();
+
+    expect(getRowNames().slice(0, 3)).toEqual(DRAGGED_ORDER);
+  });
+
+  test('returns to the stored order when the dragged one cannot be stored', async () => {
+    const { storage } = await renderCustomList();
+    storage.faults.isFull = true;
+
+    await dragFirstRowToThird();
+
+    expect(getRowNames()).toEqual(CUSTOM_ORDER);
   });
 
   test.each([

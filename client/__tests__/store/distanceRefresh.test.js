@@ -1,4 +1,5 @@
 import { createFakePosition } from '../../../dev/standIns/position';
+import { getStraightLineMeters } from '../../src/domain/geo';
 import {
   selectDistances,
   selectDistanceStatus,
@@ -226,6 +227,53 @@ describe('a failed batch', () => {
     expect(getStatus(app)).toBe('failed');
   });
 
+  /** Starts with a places service that rejects every request for which `isRejected(locationIndexes)` is true. */
+  function startFaultyLine(locationCount, isRejected) {
+    const { places } = createTestServices();
+    const getIndex = ({ lat, lng }) =>
+      Math.round(getStraightLineMeters(getPointNorth(2000), { latitude: lat, longitude: lng }) / 100);
+    places.getDistances.mockImplementation(async (originLat, originLng, mode, points) => {
+      if (isRejected(points.map(getIndex))) throw new Error('The request failed.');
+      return points.map(() => ({ meters: 5000, seconds: 600 }));
+    });
+    return startLine(locationCount, { places });
+  }
+
+  test('does not delay the other batches', async () => {
+    const app = await startFaultyLine(500, (indexes) => indexes.includes(0));
+    await advanceTime(PUBLISH_MS);
+    expect(countKinds(app)).toEqual({ road: 476, straight: 24 });
+  });
+
+  test('does not block the other batches when both requests in flight always fail', async () => {
+    const app = await startFaultyLine(500, (indexes) => indexes[0] < 48);
+    await advanceTime(3000);
+    expect(countKinds(app)).toEqual({ road: 452, straight: 48 });
+  });
+
+  test('is retried although two nearer batches always fail', async () => {
+    let isServerDown = true;
+    const app = await startFaultyLine(72, (indexes) => isServerDown || indexes[0] < 48);
+    await advanceTime(3000);
+    isServerDown = false;
+    await advanceTime(MINUTE_MS);
+    expect(countKinds(app)).toEqual({ road: 24, straight: 48 });
+  });
+
+  test('is retried before the farther locations are requested', async () => {
+    const app = await startDeferredLine(500);
+    await failCall(app.calls[0]);
+    await failCall(app.calls[1]);
+    await advanceTime(2000);
+    expect(app.calls[2].args).toEqual(app.calls[0].args);
+  });
+
+  test('limits the requests to two per backoff while the server is down', async () => {
+    const app = await startFaultyLine(500, () => true);
+    await advanceTime(15_000);
+    expect(getRequestCount(app)).toBe(8);
+  });
+
   test('replaces its previous values with straight lines', async () => {
     const app = await startLine(3);
     app.places.getDistances.mockRejectedValue(new Error('The request failed.'));
@@ -266,6 +314,13 @@ describe('a failed batch', () => {
     await failCall(app.calls[0]);
     await app.actions.updateSettings({ distanceMode: 'walking' });
     expect(app.calls).toHaveLength(2);
+  });
+
+  test('keeps the failed status when a new refresh has to wait for Retry-After', async () => {
+    const app = await startDeferredLine(3);
+    await failCall(app.calls[0], { retryAfterMs: 120_000 });
+    await moveNorth(app, 300);
+    expect(getStatus(app)).toBe('failed');
   });
 
   test('waits for Retry-After, even when the user asks for a retry', async () => {

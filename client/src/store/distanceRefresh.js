@@ -2,12 +2,12 @@ import { createSelector } from 'reselect';
 import { shallow } from 'zustand/shallow';
 
 import { CACHE_LIFETIME_MS, getStraightDistance, isEntryFresh } from '../domain/distances';
+import { planBatches } from '../domain/requestBatches';
 import { sortLocations } from '../domain/sorting';
 import { createRoutingPublisher } from './routingPublisher';
 import { selectActiveGroupId, selectGroupLocations, selectLiveMeasurement } from './selectors';
 import { createTimer } from './timer';
 
-const BATCH_SIZE = 24;
 const MAX_REQUESTS_IN_FLIGHT = 2;
 const LOCATION_COUNT_WHILE_MOVING = 120;
 const FIRST_BACKOFF_MS = 2000;
@@ -65,12 +65,14 @@ export function createDistanceRefresh(store, { places, storage }) {
   const retryAfterTimer = createTimer(planRequests);
   let refresh = null;
   let inFlightCount = 0;
-  let failureCount = 0;
+  let backoffCount = 0;
+  let hasLastRequestFailed = false;
 
   function planRequests() {
     const identity = selectRefreshIdentity(store.getState());
-    if (!shallow(identity, refresh?.identity)) {
-      refresh = { identity, requestedIds: new Set() };
+    const isNewRefresh = !shallow(identity, refresh?.identity);
+    if (isNewRefresh) {
+      refresh = { identity, requestedIds: new Set(), failureCountsById: new Map() };
       publisher.retainFailures([]);
       backoffTimer.stop();
     }
@@ -84,26 +86,36 @@ export function createDistanceRefresh(store, { places, storage }) {
       0,
       isUserMoving ? LOCATION_COUNT_WHILE_MOVING : undefined,
     );
-    const queue = [];
+    const isDue = ({ id }) =>
+      !refresh.requestedIds.has(id) && !(backoffTimer.isRunning() && refresh.failureCountsById.has(id));
+    const dueLocations = [];
     let oldestFetchTime = now;
     for (const location of candidates) {
       const entry = entriesById.get(location.id);
       if (isEntryFresh(entry, origin, now)) {
         oldestFetchTime = Math.min(oldestFetchTime, Date.parse(entry.fetchedAt));
-      } else if (!refresh.requestedIds.has(location.id)) {
-        queue.push(location);
+      } else if (isDue(location)) {
+        dueLocations.push(location);
       }
     }
-    Object.assign(refresh, { origin, mode, queue, plannedAt: now });
+    const batches = planBatches(dueLocations, refresh.failureCountsById);
+    Object.assign(refresh, { origin, mode, batches, plannedAt: now });
+    if (isNewRefresh && retryAfterTimer.isRunning() && batches.length > 0) {
+      // The server has refused this batch in advance, and the banner must say why no distances arrive.
+      publisher.addFailures(batches[0].map(({ id }) => id));
+      publisher.publishResults();
+    }
     expiryTimer.start(oldestFetchTime + CACHE_LIFETIME_MS - now);
     sendBatches();
   }
 
   function sendBatches() {
     const { isOnline, isForeground } = store.getState();
-    if (!isOnline || !isForeground || backoffTimer.isRunning() || retryAfterTimer.isRunning()) return;
-    while (refresh?.queue.length > 0 && inFlightCount < MAX_REQUESTS_IN_FLIGHT) {
-      requestBatch(refresh.queue.splice(0, BATCH_SIZE), refresh);
+    // A success during the backoff shows that the server works, so only the failed batches keep waiting.
+    const isPaused = retryAfterTimer.isRunning() || (backoffTimer.isRunning() && hasLastRequestFailed);
+    if (!isOnline || !isForeground || isPaused) return;
+    while (refresh?.batches.length > 0 && inFlightCount < MAX_REQUESTS_IN_FLIGHT) {
+      requestBatch(refresh.batches.shift(), refresh);
     }
   }
 
@@ -123,21 +135,29 @@ export function createDistanceRefresh(store, { places, storage }) {
     if (refresh === null) return;
 
     if (error?.retryAfterMs) retryAfterTimer.start(error.retryAfterMs);
-    if (ownRefresh === refresh && results) {
-      failureCount = 0;
-      publisher.addEntries(batch.map((location, index) => buildEntry(location, results[index], ownRefresh)));
-    } else if (ownRefresh === refresh) {
-      startBackoff();
-      publisher.addFailures(batch.map(({ id }) => id));
+    if (ownRefresh === refresh) {
+      if (results) recordSuccess(batch, results);
+      else recordFailure(batch);
     }
     sendBatches();
     if (inFlightCount === 0) publisher.publishResults();
   }
 
-  function startBackoff() {
+  function recordSuccess(batch, results) {
+    hasLastRequestFailed = false;
+    backoffCount = 0;
+    batch.forEach(({ id }) => refresh.failureCountsById.delete(id));
+    publisher.addEntries(batch.map((location, index) => buildEntry(location, results[index], refresh)));
+  }
+
+  function recordFailure(batch) {
+    const { failureCountsById } = refresh;
+    hasLastRequestFailed = true;
+    batch.forEach(({ id }) => failureCountsById.set(id, (failureCountsById.get(id) ?? 0) + 1));
+    publisher.addFailures(batch.map(({ id }) => id));
     if (backoffTimer.isRunning()) return;
-    backoffTimer.start(Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** failureCount));
-    failureCount += 1;
+    backoffTimer.start(Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** backoffCount));
+    backoffCount += 1;
   }
 
   /** Skips the backoff. A wait that the server asked for with Retry-After still holds. */

@@ -34,6 +34,19 @@ test.each([
   ['서울', '서울역'],
   ['st. john', 'St John’s'],
   ['saint-denis', 'Saint Denis'],
+  ['7eleven', '7-Eleven'],
+  ['Müller', 'Mueller'],
+  ['mcdonalds', 'McDonald＇s'],
+  ['quran', 'Qurʾan'],
+  ["צ'יפס", 'צ׳יפס'],
+  ['すたーばっくす', 'スターバックス'],
+  ['12', 'दुकान १२'],
+  ['١٢', 'خیابان ۱۲'],
+  ['जायका', 'ज़ायका'],
+  ['الله', 'ٱلله'],
+  ['شارع، النيل', 'شارع النيل'],
+  ['東京、タワー', '東京 タワー'],
+  ['\u202Agym\u202C', 'Gym'],
 ])('"%s" finds "%s"', (query, name) => {
   expect(isMatch(name, query)).toBe(true);
 });
@@ -83,6 +96,8 @@ test.each([
   ['Müller', 'muel', '[Mül]ler'],
   ['McDonald’s', 'donalds', 'Mc[Donald’s]'],
   ['Cafe\u0301 Central', 'cafe', '[Cafe\u0301] Central'],
+  ['7-Eleven', '7ele', '[7-Ele]ven'],
+  ['Mueller', 'müll', '[Muell]er'],
   ['🍕 Pizza', 'pizza', '🍕 [Pizza]'],
   ['Mill on Mill', 'on mill', '[Mill] [on] [Mill]'],
 ])('in "%s", "%s" is highlighted as %s', (text, query, expected) => {

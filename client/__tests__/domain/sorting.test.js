@@ -31,6 +31,8 @@ test.each([
   [['Flat 2', 'Flat  10', 'Flat 11']],
   [['Unit 9', 'Unit 010', 'Unit 11b', 'Unit 100a']],
   [['شقة ٢', 'شقة ١٠']],
+  [['दुकान ०२', 'दुकान ३']],
+  [['Flat 𝟚', 'Flat 3']],
   [['２号館', '１０号館']],
 ])('names sort as %j', (names) => {
   const locations = names.toReversed().map((name) => buildLocation({ name }));

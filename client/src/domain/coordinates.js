@@ -1,22 +1,40 @@
+import { convertDigitsToAscii } from './digits';
 import { pointSchema } from './records';
 
 const NUMBER = /[+-]?\d+(?:\.\d+)?/g;
 const COORDINATE_CHARACTERS = /^[\d\s.,;:/°'"+NSEW-]+$/;
 const MALFORMED_NUMBER = /\d[+-]|[+.-](?!\d)|(^|\D)\.|\.\d+\./;
 const HEMISPHERE_FORMS = /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$|^([^NSEW]+[NSEW])([^NSEW]+[NSEW])$/;
+// The first angle ends at a comma or semicolon, before a sign or after a decimal fraction.
+const SEPARATED_ANGLES = /^(.+?(?:[,;]|\s(?=[+-])|\.\d+\b))(.+)$/s;
+const LABELS = /\b(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b(\.(?!\d))?["']?\s*[:=]?/g;
+const LONGITUDE_LABEL_FIRST = /^\W*(LON|LNG)|\b(LON|LNG).*\bLAT/is;
+
+/** Applied in order to upper-case text, to leave numbers, separators, degree signs and hemisphere letters. */
+const NOTATION_REPLACEMENTS = [
+  [/[−–—－]/g, '-'],
+  [/[٫．]/g, '.'],
+  [/[，،、]/g, ','],
+  [/[′’‘´`″”“]/g, "'"],
+  [/[º˚]|DEG(REES)?/g, '°'],
+  [/[()[\]{}\u200B-\u200F\u202A-\u202E]/g, ' '],
+  // A geo: URI or the "@48.8,2.2,17z" of a map's address, with its zoom level or uncertainty.
+  [/^\s*(GEO:|@)|(\?Z=[\d.]+|;U=[\d.]+|,[\d.]+Z)\s*$/g, ''],
+  [LABELS, ' '],
+  [/\b(N)ORTH\b|\b(S)OUTH\b|\b(E)AST\b|\b(W)EST\b/g, '$1$2$3$4'],
+  // "48D51M30SN" and "48-51-30N".
+  [/(\d)D ?(\d+)M ?([\d.]+)S/g, '$1° $2 $3'],
+  [/(\d)-(\d\d?)-([\d.]+ ?[NSEW])/g, '$1 $2 $3'],
+  // "-.12" is -0.12.
+  [/(^|[\s+-])\.(?=\d)/g, (_, prefix) => `${prefix}0.`],
+  [/[.,;\s]+$/, ''],
+];
 
 function normalizeNotation(text) {
-  const notation = text
-    .toUpperCase()
-    .replace(/^(\W*(?:LON|LNG).*)\b(LAT.*)$/, '$2 $1')
-    .replace(/GEO:|\b(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b\s*[:=]?|[()[\]\u200B-\u200F\u202A-\u202E]/g, ' ')
-    .replace(/\b(N)ORTH\b|\b(S)OUTH\b|\b(E)AST\b|\b(W)EST\b/g, '$1$2$3$4')
-    .replace(/[−–—]/g, '-')
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´`″”“]/g, "'")
-    .replace(/，/g, ',')
-    .replace(/[.,;\s]+$/, '')
-    .trim();
+  const notation = NOTATION_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    convertDigitsToAscii(text).toUpperCase(),
+  ).trim();
   // Without a decimal point, a comma between digits is a decimal comma.
   return notation.includes('.') ? notation : notation.replace(/(\d+),(\d+)/g, '$1.$2');
 }
@@ -33,16 +51,24 @@ function splitAngles(notation) {
   if (/[NSEW]/.test(notation)) return null;
 
   const numbers = notation.match(NUMBER) ?? [];
-  const secondAngleIndex = numbers.length === 2 ? 1 : findSecondDegreesIndex(notation);
+  const secondAngleIndex = numbers.length === 2 ? 1 : findSecondAngleIndex(notation);
   return secondAngleIndex > 0
     ? [{ numbers: numbers.slice(0, secondAngleIndex) }, { numbers: numbers.slice(secondAngleIndex) }]
     : null;
 }
 
-/** Returns the index of the number that precedes the second degree sign, or -1. */
-function findSecondDegreesIndex(notation) {
+const countNumbers = (text) => text.match(NUMBER)?.length ?? 0;
+
+/** Returns the index of the second angle's first number, or -1. */
+function findSecondAngleIndex(notation) {
   const parts = notation.split('°');
-  return parts.length === 3 ? (`${parts[0]} ${parts[1]}`.match(NUMBER)?.length ?? 0) - 1 : -1;
+  if (parts.length === 3) return countNumbers(`${parts[0]} ${parts[1]}`) - 1;
+
+  // Without degree signs the angles must be of equal length, and be set apart unlike a telephone number's groups.
+  const [firstCount, secondCount] = (notation.match(SEPARATED_ANGLES)?.slice(1) ?? ['', '']).map(
+    countNumbers,
+  );
+  return firstCount === secondCount ? firstCount : -1;
 }
 
 /** Converts degrees, minutes and seconds to signed degrees; NaN if they are inconsistent. */
@@ -71,8 +97,9 @@ export function readCoordinatePair(text) {
 
   // Bare integers, as in "12, 34" or the street address "50 N 100 W", are a search.
   const hasCoordinateNotation = /[.°-]/.test(notation) || angles.every(({ numbers }) => numbers.length > 1);
+  const longitudeIndex = LONGITUDE_LABEL_FIRST.test(text) ? 0 : 1;
   const [firstIsLongitude, secondIsLongitude] = angles.map(({ hemisphere }, index) =>
-    hemisphere ? 'EW'.includes(hemisphere) : index === 1,
+    hemisphere ? 'EW'.includes(hemisphere) : index === longitudeIndex,
   );
   if (!hasCoordinateNotation || firstIsLongitude === secondIsLongitude) return null;
 

@@ -1,7 +1,13 @@
-import { foldText, foldTextExpandingUmlauts } from './textFolding';
+import { foldUmlautSpellings } from './textFolding';
 
-const FOLD_FUNCTIONS = [foldText, foldTextExpandingUmlauts];
-const WORD_SEPARATORS = /(?:[\s,\u2010-\u2015-]|\.(?=\s|$))+/;
+const HYPHENS = /[\u2010-\u2015-]/g;
+const WORD_SEPARATORS = /(?:[\s,\u060C\u3001\u2010-\u2015-]|\.(?=\s|$))+/;
+
+/** Returns the four folded spellings that a query can match: both spellings of umlauts, with and without hyphens. */
+function getSpellings(text) {
+  const spellings = foldUmlautSpellings(text);
+  return spellings.concat(spellings.map((spelling) => spelling.replace(HYPHENS, '')));
+}
 
 // Location records are immutable, so a record's search text is computed once.
 const searchTextsByLocation = new WeakMap();
@@ -10,7 +16,7 @@ function getSearchText(location) {
   let searchText = searchTextsByLocation.get(location);
   if (searchText === undefined) {
     const text = `${location.name} ${location.address}`;
-    searchText = [...new Set(FOLD_FUNCTIONS.map((fold) => fold(text)))].join(' ');
+    searchText = [...new Set(getSpellings(text))].join(' ');
     searchTextsByLocation.set(location, searchText);
   }
   return searchText;
@@ -24,11 +30,15 @@ function getSearchTexts(locations) {
   return searchTextsByList.get(locations);
 }
 
-/** Splits `query` into folded words. A query that holds only separators is matched literally. */
-function getQueryWords(query) {
-  const foldedQuery = foldText(query).trim();
+/** A query that holds only separators is matched literally. */
+function splitIntoWords(foldedQuery) {
   const words = foldedQuery.split(WORD_SEPARATORS).filter(Boolean);
   return words.length > 0 ? words : foldedQuery.split(/\s+/).filter(Boolean);
+}
+
+/** Returns the folded words of each distinct spelling of `query`; no lists for a blank query. */
+function getWordLists(query) {
+  return [...new Set(foldUmlautSpellings(query))].map(splitIntoWords).filter((words) => words.length > 0);
 }
 
 /** Computes the search texts in advance, so that the first keystroke is as fast as the others. */
@@ -38,15 +48,16 @@ export function prepareFilter(locations) {
 
 /** Returns the locations, in their order, whose name or address contains every word of `query`. */
 export function filterLocations(locations, query) {
-  const words = getQueryWords(query);
-  if (words.length === 0) return locations;
+  const wordLists = getWordLists(query);
+  if (wordLists.length === 0) return locations;
   const searchTexts = getSearchTexts(locations);
-  return locations.filter((_, index) => words.every((word) => searchTexts[index].includes(word)));
+  return locations.filter((_, index) =>
+    wordLists.some((words) => words.every((word) => searchTexts[index].includes(word))),
+  );
 }
 
-/** Returns the indexes of the `characters` that belong to an occurrence of one of `words`. */
-function findMatchedIndexes(characters, words, fold) {
-  const foldedCharacters = characters.map(fold);
+/** Returns the indexes of the `foldedCharacters` that belong to an occurrence of one of `words`. */
+function findMatchedIndexes(foldedCharacters, words) {
   const foldedText = foldedCharacters.join('');
   const sourceIndexes = foldedCharacters.flatMap((folded, index) => Array(folded.length).fill(index));
   const matchedIndexes = [];
@@ -62,12 +73,18 @@ function findMatchedIndexes(characters, words, fold) {
 
 /** Splits `text` into `{text, isMatch}` segments for highlighting the words of `query`. */
 export function splitByMatches(text, query) {
-  const words = getQueryWords(query);
+  const words = getWordLists(query).flat();
   if (words.length === 0) return [{ text, isMatch: false }];
 
   const characters = text.match(/\P{M}\p{M}*|\p{M}+/gu) ?? [];
+  const spellingsByCharacter = characters.map(getSpellings);
   const matchedIndexes = new Set(
-    FOLD_FUNCTIONS.flatMap((fold) => findMatchedIndexes(characters, words, fold)),
+    getSpellings(text).flatMap((_, spellingIndex) =>
+      findMatchedIndexes(
+        spellingsByCharacter.map((spellings) => spellings[spellingIndex]),
+        words,
+      ),
+    ),
   );
   const segments = [];
   characters.forEach((character, index) => {

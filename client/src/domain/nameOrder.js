@@ -1,8 +1,10 @@
+import { convertDigitsToAscii } from './digits';
+
 // The collator's `numeric` option doubles the cost of comparing digits, so the sort keys encode numbers instead.
 const collator = new Intl.Collator('en', { sensitivity: 'base' });
 
-// Captures the digits of a number in any script, after its leading Latin, Arabic, Persian or full-width zeros.
-const NUMBER_PATTERN = /[0\u0660\u06F0\uFF10]*(\p{Nd}+)/gu;
+// Captures the digits of a number after its leading zeros.
+const NUMBER_PATTERN = /0*(\d+)/g;
 
 const sortKeysByName = new Map();
 
@@ -14,7 +16,9 @@ function prefixDigitCount(_, digits) {
 function getSortKey(name) {
   let sortKey = sortKeysByName.get(name);
   if (sortKey === undefined) {
-    sortKey = name.replace(/\s{2,}/g, ' ').replace(NUMBER_PATTERN, prefixDigitCount);
+    sortKey = convertDigitsToAscii(name)
+      .replace(/\s{2,}/g, ' ')
+      .replace(NUMBER_PATTERN, prefixDigitCount);
     sortKeysByName.set(name, sortKey);
   }
   return sortKey;

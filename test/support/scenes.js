@@ -22,6 +22,8 @@ const sortBy = (label) => (app) => app.sortBy(label);
 const evaluateInPage = (callback) => (app) => app.page.evaluate(callback);
 const swipeRow = (app) => app.drag(app.rows.nth(1), -120, 0);
 const longPressRow = (app) => app.rows.first().click({ delay: 900 });
+const scrollListTo = (offset) => (app) =>
+  app.page.getByTestId('location-list').evaluate((list, scrollTop) => (list.scrollTop = scrollTop), offset);
 const tapRow = (app) => app.rows.nth(1).click();
 
 const openList = pressControls(/^Open list/);
@@ -35,6 +37,11 @@ const openExport = chainSteps(openList, pressControls('Export PDF'));
 const searchPlaces = (query) =>
   chainSteps(pressControls('Add location'), fillField('Search for a place', query));
 const measureFrom = (name) => pressControls(/Change starting point$/, [name, 'radio']);
+
+const savePinAtSamePoint = (name) =>
+  chainSteps(searchPlaces('45.535, -122.655'), pressControls(/^Pin at these coordinates/), (app) =>
+    app.savePlace(name),
+  );
 
 async function exportPdf(app) {
   const popupPromise = app.page.waitForEvent('popup');
@@ -51,6 +58,16 @@ const MAP_SCENES = [
   ['map', ERRANDS],
   ['map-callout', ERRANDS, pressControls(/^Marker 4/)],
   ['map-callout-long', LONG, chainSteps(openList, tapRow)],
+  [
+    'map-same-coordinates',
+    ERRANDS,
+    chainSteps(
+      savePinAtSamePoint('Dentist'),
+      savePinAtSamePoint('Optician'),
+      pressControls(/^Marker \d+: Dentist/, /^Marker \d+: Dentist/),
+      (app) => app.getControl(/^Details: Optician/).waitFor(),
+    ),
+  ],
   ['map-type-menu', ERRANDS, pressControls('Map type', ['Satellite', 'radio'], 'Map type')],
   ['map-location-off', { ...ERRANDS, permission: 'denied' }],
   ['map-locating', { ...ERRANDS, position: 'none' }],
@@ -59,6 +76,8 @@ const MAP_SCENES = [
 
 const LIST_SCENES = [
   ['list-distance', ERRANDS, openList],
+  ['list-name', ERRANDS, chainSteps(openFullList, sortBy('Name'))],
+  ['list-walking', ERRANDS, chainSteps(openList, pressControls(['Walking', 'radio']))],
   ['list-selected', ERRANDS, chainSteps(openFullList, tapRow)],
   ['list-date-swiped', ERRANDS, chainSteps(openFullList, sortBy('Date added'), swipeRow)],
   ['list-deleted', ERRANDS, chainSteps(openFullList, swipeRow, pressControls('Delete'))],
@@ -79,6 +98,37 @@ const LIST_SCENES = [
   ['list-other-groups', ERRANDS, chainSteps(openList, fillField('Filter by name or address', 'alder'))],
   ['list-empty', {}, chainSteps(pressControls('Skip'), openList)],
   ['list-routing-failed', { ...ERRANDS, routing: 'failed' }, openFullList],
+  [
+    'list-no-route',
+    ERRANDS,
+    chainSteps(
+      openFullList,
+      evaluateInPage(() => {
+        const { places } = globalThis.nearmarkPreview;
+        const { getDistances } = places;
+        places.getDistances = async (...args) => (await getDistances(...args)).with(3, null);
+      }),
+      pressControls(['Walking', 'radio']),
+    ),
+  ],
+  [
+    'list-partly-failed',
+    { sample: '5000', network: 'offline' },
+    chainSteps(
+      openFullList,
+      evaluateInPage(() => {
+        const { network, places } = globalThis.nearmarkPreview;
+        const { getDistances } = places;
+        let requestCount = 0;
+        places.getDistances = (...args) =>
+          (requestCount += 1) === 1
+            ? getDistances(...args)
+            : Promise.reject(new Error('The request failed.'));
+        network.setOnline(true);
+      }),
+      scrollListTo(1000),
+    ),
+  ],
   ['list-locating', { ...ERRANDS, position: 'none' }, openFullList],
   [
     'list-refreshing',
@@ -94,6 +144,7 @@ const LIST_SCENES = [
   ],
   ['list-origin-sheet', ERRANDS, chainSteps(openList, pressControls(/Change starting point$/))],
   ['list-from-location', ERRANDS, chainSteps(openList, measureFrom(/^Gym/), tapRow)],
+  ['list-from-location-off', { ...ERRANDS, permission: 'denied' }, chainSteps(openList, measureFrom(/^Gym/))],
   ['list-from-other-group', ERRANDS, chainSteps(openList, measureFrom(/^Dry Cleaner/))],
   ['list-row-actions', LONG, chainSteps(openFullList, longPressRow)],
   [
@@ -101,13 +152,7 @@ const LIST_SCENES = [
     LONG,
     chainSteps(openSettings, pressControls(['Kilometres', 'radio'], ['Map', 'tab']), openFullList),
   ],
-  [
-    'list-5000',
-    { sample: '5000', network: 'offline' },
-    chainSteps(openFullList, (app) =>
-      app.page.getByTestId('location-list').evaluate((list) => (list.scrollTop = 200_000)),
-    ),
-  ],
+  ['list-5000', { sample: '5000', network: 'offline' }, chainSteps(openFullList, scrollListTo(200_000))],
 ];
 
 const EDITING_SCENES = [
@@ -136,6 +181,7 @@ const EDITING_SCENES = [
   ['add-no-results', ERRANDS, searchPlaces('zebra')],
   ['add-offline', { ...ERRANDS, network: 'offline' }, searchPlaces('coffee')],
   ['add-coordinates', ERRANDS, searchPlaces('48.8584, 2.2945')],
+  ['add-coordinates-offline', { ...ERRANDS, network: 'offline' }, searchPlaces('22.9519° S, 43.2105° W')],
   ['add-pin', ERRANDS, pressControls('Drop a pin', 'Map type', ['Hybrid', 'radio'])],
   ['add-pin-offline', { ...ERRANDS, network: 'offline' }, pressControls('Drop a pin')],
   ['edit-new', ERRANDS, chainSteps(searchPlaces('coffee'), pressControls(/^Blue Kettle/, 'Save'))],

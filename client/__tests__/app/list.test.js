@@ -409,17 +409,27 @@ describe('a long list', () => {
     expect(getRows().length).toBeLessThanOrEqual(60);
   });
 
+  // A component's props object is replaced whenever it renders.
+  const getRowProps = () => screen.UNSAFE_getAllByType(RowContent).map(({ props }) => props);
+
   test.each([
     ['a small move', 50],
     ['a move to a point at the same distance', 4000],
   ])('renders no row after %s', async (_, meters) => {
     const { position } = await renderList({ entries: buildLineEntries(1), isOnline: false });
-    // A component's props object is replaced whenever it renders.
-    const getRowProps = () => screen.UNSAFE_getAllByType(RowContent).map(({ props }) => props);
     const propsBefore = getRowProps();
 
     await runAndSettle(() => position.moveTo(getPointNorth(meters)));
 
     expect(getRowProps().filter((props, index) => props !== propsBefore[index])).toEqual([]);
+  });
+
+  test('renders no routed row after a small move', async () => {
+    const { position } = await renderList({ entries: buildLineEntries(6) });
+    const propsBefore = getRowProps();
+
+    await runAndSettle(() => position.moveTo(getPointNorth(50)));
+
+    expect(getRowProps().map((props, index) => props === propsBefore[index])).toEqual(Array(6).fill(true));
   });
 });

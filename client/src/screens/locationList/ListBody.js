@@ -74,7 +74,7 @@ export const ListBody = memo(function ListBody({ groupId, locations, query }) {
         </ScrollView>
       ) : (
         <LocationList
-          // A new list starts at the top and renders one screen of rows first, not its whole window.
+          // A new list starts at the top, or at the selected row, and renders one screen of rows first.
           key={`${sortMode}:${originLocation?.id}:${query}`}
           groupId={groupId}
           sortMode={sortMode}

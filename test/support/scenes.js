@@ -64,6 +64,7 @@ const MAP_SCENES = [
     chainSteps(
       savePinAtSamePoint('Dentist'),
       savePinAtSamePoint('Optician'),
+      (app) => app.getSettledBox(app.getControl(/^Marker \d+: Dentist/)),
       pressControls(/^Marker \d+: Dentist/, /^Marker \d+: Dentist/),
       (app) => app.getControl(/^Details: Optician/).waitFor(),
     ),

@@ -9,6 +9,8 @@ function getSpellings(text) {
   return spellings.concat(spellings.map((spelling) => spelling.replace(HYPHENS, '')));
 }
 
+const SPELLING_INDEXES = [...getSpellings('').keys()];
+
 // Location records are immutable, so a record's search text is computed once.
 const searchTextsByLocation = new WeakMap();
 
@@ -79,7 +81,7 @@ export function splitByMatches(text, query) {
   const characters = text.match(/\P{M}\p{M}*|\p{M}+/gu) ?? [];
   const spellingsByCharacter = characters.map(getSpellings);
   const matchedIndexes = new Set(
-    getSpellings(text).flatMap((_, spellingIndex) =>
+    SPELLING_INDEXES.flatMap((spellingIndex) =>
       findMatchedIndexes(
         spellingsByCharacter.map((spellings) => spellings[spellingIndex]),
         words,

@@ -64,10 +64,10 @@ function findSecondAngleIndex(notation) {
   const parts = notation.split('°');
   if (parts.length === 3) return countNumbers(`${parts[0]} ${parts[1]}`) - 1;
 
-  // Without degree signs the angles must be of equal length, and be set apart unlike a telephone number's groups.
-  const [firstCount, secondCount] = (notation.match(SEPARATED_ANGLES)?.slice(1) ?? ['', '']).map(
-    countNumbers,
-  );
+  // Without degree signs, a separator and equal number counts distinguish two angles from a telephone number.
+  const separatedAngles = notation.match(SEPARATED_ANGLES);
+  if (separatedAngles === null) return -1;
+  const [firstCount, secondCount] = separatedAngles.slice(1).map(countNumbers);
   return firstCount === secondCount ? firstCount : -1;
 }
 

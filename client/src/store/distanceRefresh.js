@@ -101,7 +101,7 @@ export function createDistanceRefresh(store, { places, storage }) {
     const batches = planBatches(dueLocations, refresh.failureCountsById);
     Object.assign(refresh, { origin, mode, batches, plannedAt: now });
     if (isNewRefresh && retryAfterTimer.isRunning() && batches.length > 0) {
-      // The server has refused this batch in advance, and the banner must say why no distances arrive.
+      // Retry-After blocks every request. Marking the first batch as failed keeps the banner shown until it ends.
       publisher.addFailures(batches[0].map(({ id }) => id));
       publisher.publishResults();
     }

@@ -35,8 +35,8 @@ function createHold(startHold, endHold) {
 }
 
 /**
- * Keeps the rows in their order while a finger is on them. `holdForGesture(gesture)` and `releaseGesture(gesture)` take any value that
- * identifies a gesture, and the distances update again when none is active.
+ * Keeps the rows in their order while a finger is on them. `holdForGesture(gesture)` and `releaseGesture(gesture)`
+ * take any value that identifies a gesture, and the distances update again when none is active.
  */
 export function useDistanceHold(groupId) {
   const { holdDistances, releaseDistances } = useActions();
